@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { money } from '@/test/support/lines';
 import { expression, fractionOf, roundFraction, sumFractions } from '@/test/support/oracle';
 import { amountOf } from './amount';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { english, linesOf, money } from '@/test/support/lines';
 import { expression, OPERATIONS, roundFraction, sumFractions } from '@/test/support/oracle';
 import { spliced } from './lists';

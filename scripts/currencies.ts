@@ -30,10 +30,11 @@ const { fractions, region } = read<{ supplemental: { currencyData: Supplement } 
   'cldr-core/supplemental/currencyData.json',
 ).supplemental.currencyData;
 
-const inUse = Object.values(region)
-  .flat()
-  .flatMap((entry) => Object.keys(entry).filter((code) => !entry[code]._to && !NOT_IN_ISO.includes(code)));
-const codes = [...new Set([...inUse, ...ONLY_IN_ISO])].sort();
+const inUseIn = (place: string): string[] =>
+  region[place].flatMap((entry) =>
+    Object.keys(entry).filter((code) => !entry[code]._to && !NOT_IN_ISO.includes(code)),
+  );
+const codes = [...new Set([...Object.keys(region).flatMap(inUseIn), ...ONLY_IN_ISO])].sort();
 const placesOf = (code: string): number => Number((fractions[code] ?? fractions.DEFAULT)._digits);
 
 const english = wordingIn('en');
@@ -60,5 +61,6 @@ write('table', {
   withoutMinorUnit: codes.filter((code) => placesOf(code) === 0),
   finerPlaces: { ...Object.fromEntries(finer), ...ISO_PLACES },
   symbols: [...symbols].sort(),
+  regions: Object.fromEntries(Object.keys(region).map((place) => [place, inUseIn(place)[0]])),
 });
 copyFileSync(require.resolve('cldr-core/LICENSE'), 'assets/currencies/LICENSE');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expression, roundFraction } from '@/test/support/oracle';
 import { round, trimZeros } from '../amount';
 import { evaluate } from './evaluate';

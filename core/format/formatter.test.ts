@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CURRENCY_CODES } from '@/constants/currencies';
 import { LANGUAGES } from '@/constants/languages';
 import { english, german, money } from '@/test/support/lines';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { english } from '@/test/support/lines';
 import { tokensOf } from '../expression/display';
 import { isWellFormed } from '../expression/evaluate';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { english, german } from '@/test/support/lines';
 import { readList } from './list';
 import { toAscii } from './number';

@@ -1,5 +1,5 @@
 /** Exact arithmetic on BigInt pairs that shares nothing with the app's, and expressions whose value it knows. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 export const OPERATIONS = {
   '+': ([a, b], [c, d]) => [a * d + c * b, b * d],
