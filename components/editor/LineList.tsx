@@ -1,0 +1,54 @@
+import { memo, useCallback, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import type { Line } from '@/core/model';
+import { useEditor, useEditorState } from '@/hooks/useEditor';
+import { haptics } from '@/services/haptics';
+import { COLUMN } from '../layout/column';
+import { LineRow } from './LineRow';
+import { ListEnd } from './ListEnd';
+import { LIST_TOP } from './rowLayout';
+import { useRowsInView } from './useRowsInView';
+
+const FILL = { flex: 1 };
+const CONTENT = { paddingTop: LIST_TOP };
+// The list compares its keys joined without a separator, where `1`, `11` and `11`, `1` would look the same.
+const keyOf = (line: Line): string => `${line.id};`;
+
+export const LineList = memo(function LineList({ onOpenSheet }: { onOpenSheet(): void }): ReactNode {
+  const editor = useEditor();
+  const rows = useEditorState((state) => state.rows);
+  const { list, listProps, onRowHeight } = useRowsInView();
+
+  const renderItem = useCallback(
+    ({ item, drag, isActive }: RenderItemParams<Line>) => (
+      <View
+        className={`${COLUMN} px-4 pb-2`}
+        onLayout={({ nativeEvent }) => onRowHeight(item.id, nativeEvent.layout.height)}
+      >
+        <LineRow saved={item} isDragged={isActive} onDrag={drag} onOpenSheet={onOpenSheet} />
+      </View>
+    ),
+    [onOpenSheet, onRowHeight],
+  );
+
+  return (
+    <DraggableFlatList
+      ref={list}
+      {...listProps}
+      data={rows as Line[]}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      ListFooterComponent={ListEnd}
+      onDragBegin={haptics.tick}
+      onDragEnd={({ from, to }) => editor.move(rows[from]?.id, to - from)}
+      // Without it a browser never starts the drag, and a phone's list takes the swipe that goes back.
+      activationDistance={Platform.OS === 'web' ? 5 : 12}
+      windowSize={3}
+      keyboardShouldPersistTaps="always"
+      containerStyle={FILL}
+      style={FILL}
+      contentContainerStyle={CONTENT}
+    />
+  );
+});

@@ -1,0 +1,28 @@
+const TOKENS =
+  'page card well outline text muted accent onAccent accentSoft onAccentSoft danger dangerSoft scrim'.split(
+    ' ',
+  );
+const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 10, 11, 12, 14, 16, 20, 24, 32, 40];
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: { relative: true, files: ['./app/**/*.{ts,tsx}', './components/**/*.{ts,tsx}'] },
+  presets: [require('nativewind/preset')],
+  // Each weight of Inter is a family of its own, and a weight on top of one would be synthesised.
+  corePlugins: { fontWeight: false },
+  theme: {
+    // The values are in constants/themes.ts, and reach these variables through ThemeFrame.
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(TOKENS.map((token) => [token, `var(--${token})`])),
+    },
+    fontFamily: {
+      normal: ['Inter_400Regular', 'sans-serif'],
+      medium: ['Inter_500Medium', 'sans-serif'],
+      semibold: ['Inter_600SemiBold', 'sans-serif'],
+      bold: ['Inter_700Bold', 'sans-serif'],
+    },
+    // In pixels, so that a browser's text size grows text alone, as a phone's does.
+    spacing: Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])),
+  },
+};
