@@ -1,5 +1,5 @@
 import { newLine, type Calculation, type Line } from '@/core/model';
-import { createStorage, type KeyValueStore } from '@/services/storage';
+import { CALCULATION_KEY, createStorage, type KeyValueStore } from '@/services/storage';
 
 const TITLES = [
   'Groceries',
@@ -63,7 +63,7 @@ export async function fillEmptyLibrary(
   lines: number,
 ): Promise<void> {
   const storage = createStorage(keyValues, () => String(Date.now()));
-  if ((await storage.load()).calculations.length) return;
+  if ((await keyValues.getAllKeys()).some((key) => key.startsWith(CALCULATION_KEY))) return;
   for (let index = 0; index < calculations; index++) {
     const moment = Date.now() - index * 17 * HOUR_MS;
     const calculation: Calculation = {

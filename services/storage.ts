@@ -25,7 +25,7 @@ export interface AppStorage {
   saveEntitlement(entitlement: CachedEntitlement): Promise<void>;
 }
 
-const CALCULATION_KEY = 'sumtick:v1:calculation:';
+export const CALCULATION_KEY = 'sumtick:v1:calculation:';
 const SETTINGS_KEY = 'sumtick:v1:settings';
 const ENTITLEMENT_KEY = 'sumtick:v1:entitlement';
 const BACKUP_KEY = 'sumtick:backup:';

@@ -3,11 +3,11 @@ import { Platform, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { Line } from '@/core/model';
 import { useEditor, useEditorState } from '@/hooks/useEditor';
-import { haptics } from '@/services/haptics';
 import { COLUMN } from '../layout/column';
 import { LineRow } from './LineRow';
 import { ListEnd } from './ListEnd';
 import { LIST_TOP } from './rowLayout';
+import { useEdgeScroll } from './useEdgeScroll';
 import { useRowsInView } from './useRowsInView';
 
 const FILL = { flex: 1 };
@@ -19,6 +19,7 @@ export const LineList = memo(function LineList({ onOpenSheet }: { onOpenSheet():
   const editor = useEditor();
   const rows = useEditorState((state) => state.rows);
   const { list, listProps, onRowHeight } = useRowsInView();
+  const dragProps = useEdgeScroll(list);
 
   const renderItem = useCallback(
     ({ item, drag, isActive }: RenderItemParams<Line>) => (
@@ -36,11 +37,11 @@ export const LineList = memo(function LineList({ onOpenSheet }: { onOpenSheet():
     <DraggableFlatList
       ref={list}
       {...listProps}
+      {...dragProps}
       data={rows as Line[]}
       keyExtractor={keyOf}
       renderItem={renderItem}
       ListFooterComponent={ListEnd}
-      onDragBegin={haptics.tick}
       onDragEnd={({ from, to }) => editor.move(rows[from]?.id, to - from)}
       // Without it a browser never starts the drag, and a phone's list takes the swipe that goes back.
       activationDistance={Platform.OS === 'web' ? 5 : 12}

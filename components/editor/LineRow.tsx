@@ -1,12 +1,13 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
+import { View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
 import { isBlank, type Line } from '@/core/model';
 import { useClipboardPaste } from '@/hooks/useClipboardPaste';
 import { useEditor, useEditorState } from '@/hooks/useEditor';
 import { useLineText } from '@/hooks/useLineText';
 import { Card } from '../ui/Card';
 import { PillButton } from '../ui/PillButton';
+import { Touchable } from '../ui/Touchable';
 import { ActiveExpression, type CellViews } from './ActiveExpression';
 import { caretAt } from './caretAt';
 import { DragHandle } from './DragHandle';
@@ -82,7 +83,7 @@ export const LineRow = memo(function LineRow({
             />
           )}
           {(!isNaming || line.expression !== '') && (
-            <Pressable
+            <Touchable
               role="button"
               aria-label={text.spoken}
               accessibilityActions={actions.map((name) => ({ name, label: t(`line.${name}`) }))}
@@ -97,7 +98,7 @@ export const LineRow = memo(function LineRow({
                 showsName={!isNaming}
                 entry={active && <ActiveExpression views={cellViews} />}
               />
-            </Pressable>
+            </Touchable>
           )}
         </View>
         {isEmpty && (

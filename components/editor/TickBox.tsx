@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useEditor } from '@/hooks/useEditor';
 import { haptics } from '@/services/haptics';
 import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 interface TickBoxProps {
   lineId: string;
@@ -18,7 +19,7 @@ export const TickBox = memo(function TickBox({ lineId, label, checked, disabled 
     editor.tick(lineId);
   }
   return (
-    <Pressable
+    <Touchable
       testID="line-check"
       role="checkbox"
       aria-label={label}
@@ -32,6 +33,6 @@ export const TickBox = memo(function TickBox({ lineId, label, checked, disabled 
       >
         {checked && <Icon name="check" tone="onAccent" size={18} />}
       </View>
-    </Pressable>
+    </Touchable>
   );
 });

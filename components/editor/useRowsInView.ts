@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import { Platform } from 'react-native';
 import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import { changedStretch } from '@/core/lists';
@@ -54,7 +55,10 @@ export function useRowsInView(): RowsInView {
     listProps: {
       getItemLayout: layout.of,
       onScrollOffsetChange,
-      onContainerLayout({ layout: { height } }) {
+      onContainerLayout({ layout: { height }, containerRef }) {
+        // A drag goes by where rows were measured against this container. A browser takes the scroll offset off
+        // that, which sends the drag astray, so there they are measured against the scrolled content.
+        if (Platform.OS === 'web') containerRef.current = list.current?.getScrollableNode().firstElementChild;
         viewport.current.height = height;
         reveal();
       },

@@ -33,7 +33,7 @@ export function KeyCap({ look, text, icon, isPressed }: KeyFace & { isPressed: b
       {icon && <Icon name={icon} tone={tone} size={text ? 18 : 22} />}
       {text !== undefined && (
         <Text
-          variant={icon ? 'small' : look === 'utility' ? 'sign' : 'key'}
+          variant={icon ? 'tile' : look === 'utility' ? 'sign' : 'key'}
           tone={tone}
           align="center"
           numberOfLines={1}

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type MouseEvent, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type KeyboardEvent, type MouseEvent, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { haptics } from '@/services/haptics';
@@ -14,13 +14,22 @@ type Strike = () => boolean;
 
 const feel = (isTaken: boolean): void => (isTaken ? haptics.key() : haptics.refusal());
 
-/** How a screen reader, or Tab and Space, presses a key. A browser's click with no pointer behind it has detail 0. */
-const withoutTouch = (strike: () => void): object =>
-  Platform.OS === 'web'
-    ? { onClick: ({ detail }: MouseEvent) => detail === 0 && strike() }
-    : Platform.OS === 'ios'
-      ? { onAccessibilityTap: strike }
-      : { accessibilityActions: [{ name: 'activate' }], onAccessibilityAction: strike };
+/** The gesture already takes Enter and Space as a touch, so the click that a browser adds is stopped. */
+function stopKeyClick(event: KeyboardEvent): void {
+  if (event.key === 'Enter' || event.key === ' ') event.preventDefault();
+}
+
+/** How a screen reader presses a key. In a browser that is a click with no pointer behind it, whose detail is 0. */
+const withoutTouch = (strike: () => void): object | undefined =>
+  Platform.select<object>({
+    ios: { onAccessibilityTap: strike },
+    android: { accessibilityActions: [{ name: 'activate' }], onAccessibilityAction: strike },
+    web: {
+      onClick: ({ detail }: MouseEvent) => detail === 0 && strike(),
+      onKeyDown: stopKeyClick,
+      onKeyUp: stopKeyClick,
+    },
+  });
 
 interface TypingKeyProps extends KeyFace {
   id: string;

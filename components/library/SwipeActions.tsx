@@ -1,7 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useDirection } from '@/hooks/useLocale';
 import { Direction } from '../ui/Direction';
 import { Icon } from '../ui/Icon';
@@ -14,18 +15,63 @@ export const ROW_ACTIONS = [
 
 export type RowAction = (typeof ROW_ACTIONS)[number]['name'];
 
+const WIDTH = 192;
 const UNCLIPPED = { overflow: 'visible' } as const;
 
-interface SwipeActionsProps {
-  onAction(action: RowAction): void;
-  children: ReactNode;
-}
-
-export function SwipeActions({ onAction, children }: SwipeActionsProps): ReactNode {
+function ActionTray({
+  slide,
+  onChoose,
+}: {
+  slide: SharedValue<number>;
+  onChoose(action: RowAction): void;
+}): ReactNode {
   const { t } = useTranslation();
   const direction = useDirection();
+  const away = direction === 'rtl' ? -WIDTH : WIDTH;
+  const following = useAnimatedStyle(() => ({ flex: 1, transform: [{ translateX: away + slide.get() }] }));
+  return (
+    <View
+      className={`absolute bottom-0 top-0 overflow-hidden web:overflow-clip ${direction === 'rtl' ? 'left-0' : 'right-0'}`}
+      style={{ width: WIDTH }}
+    >
+      <Animated.View style={following}>
+        <Direction value={direction} className="flex-1 flex-row justify-end gap-2">
+          {ROW_ACTIONS.map(({ name, icon, surface, tone }) => (
+            <Pressable
+              key={name}
+              testID={`row-${name}`}
+              role="button"
+              onPress={() => onChoose(name)}
+              className={`w-[88px] items-center justify-center gap-1 rounded-xl active:opacity-70 ${surface}`}
+            >
+              <Icon name={icon} tone={tone} size={22} />
+              <Text variant="tile" tone={tone} align="center" maxFontSizeMultiplier={1.2}>
+                {t(`common.${name}`)}
+              </Text>
+            </Pressable>
+          ))}
+        </Direction>
+      </Animated.View>
+    </View>
+  );
+}
+
+/**
+ * Swipeable is given only an empty room to slide into, and the buttons lie over it: its own left-hand actions,
+ * which Arabic needs, are covered by its right-hand ones and take no taps. It is kept left-to-right, as
+ * `I18nManager` tells it that it is.
+ */
+export function SwipeActions({
+  onAction,
+  children,
+}: {
+  onAction(action: RowAction): void;
+  children: ReactNode;
+}): ReactNode {
+  const direction = useDirection();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [isOpen, setOpen] = useState(false);
+  const translation = useRef<SharedValue<number>>(null);
+  const [slide, setSlide] = useState<SharedValue<number> | null>(null);
   const close = (): void => swipeable.current?.close();
 
   function choose(action: RowAction): void {
@@ -33,47 +79,30 @@ export function SwipeActions({ onAction, children }: SwipeActionsProps): ReactNo
     onAction(action);
   }
 
-  const renderActions = (): ReactNode => (
-    <Direction value={direction} className="w-[192px] flex-row justify-end gap-2">
-      {isOpen &&
-        ROW_ACTIONS.map(({ name, icon, surface, tone }) => (
-          <Pressable
-            key={name}
-            testID={`row-${name}`}
-            role="button"
-            onPress={() => choose(name)}
-            className={`w-[88px] items-center justify-center gap-1 rounded-xl active:opacity-70 ${surface}`}
-          >
-            <Icon name={icon} tone={tone} size={22} />
-            <Text variant="badge" tone={tone} align="center" maxFontSizeMultiplier={1.2}>
-              {t(`common.${name}`)}
-            </Text>
-          </Pressable>
-        ))}
-    </Direction>
+  const renderRoom = (_progress: unknown, moved: SharedValue<number>): ReactNode => (
+    <View ref={() => void (translation.current = moved)} style={{ width: WIDTH }} />
   );
 
-  // Swipeable takes its direction from I18nManager, which is always left-to-right here, so the mirroring is by hand.
   return (
     <Direction value="ltr">
       <Swipeable
         ref={swipeable}
-        {...(direction === 'rtl'
-          ? { renderLeftActions: renderActions }
-          : { renderRightActions: renderActions })}
-        overshootFriction={8}
+        {...(direction === 'rtl' ? { renderLeftActions: renderRoom } : { renderRightActions: renderRoom })}
+        overshootLeft={false}
+        overshootRight={false}
         leftThreshold={48}
         rightThreshold={48}
         containerStyle={UNCLIPPED}
-        onSwipeableOpenStartDrag={() => setOpen(true)}
-        onSwipeableWillOpen={() => setOpen(true)}
-        onSwipeableWillClose={() => setOpen(false)}
+        onSwipeableOpenStartDrag={() => setSlide(translation.current)}
+        onSwipeableWillOpen={() => setSlide(translation.current)}
+        onSwipeableClose={() => setSlide(null)}
       >
         <Direction value={direction}>
           {children}
-          {isOpen && <Pressable aria-hidden tabIndex={-1} onPress={close} className="absolute inset-0" />}
+          {slide && <Pressable aria-hidden tabIndex={-1} onPress={close} className="absolute inset-0" />}
         </Direction>
       </Swipeable>
+      {slide && <ActionTray slide={slide} onChoose={choose} />}
     </Direction>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 interface SwitchCardProps {
   icon: IconName;
@@ -17,7 +18,7 @@ interface SwitchCardProps {
 export function SwitchCard({ icon, title, isOn, testID, onToggle, children }: SwitchCardProps): ReactNode {
   return (
     <Card>
-      <Pressable
+      <Touchable
         testID={testID}
         role="switch"
         aria-label={title}
@@ -36,7 +37,7 @@ export function SwitchCard({ icon, title, isOn, testID, onToggle, children }: Sw
             className={`rounded-full ${isOn ? 'm-[1px] h-[22px] w-[22px] bg-onAccent' : 'm-1 h-4 w-4 bg-muted'}`}
           />
         </View>
-      </Pressable>
+      </Touchable>
       {isOn && <View className="gap-2 px-3 pb-3">{children}</View>}
     </Card>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { THEME_IDS } from '@/constants/themes';
 import { isLocked } from '@/core/locks';
 import { useIsPro, useStores } from '@/hooks/useStores';
@@ -8,6 +8,7 @@ import { useThemeId } from '@/hooks/useTheme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Themed } from '../ui/Themed';
+import { Touchable } from '../ui/Touchable';
 
 export function ThemeGrid(): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ export function ThemeGrid(): ReactNode {
         const [locked, chosen] = [isLocked(wish, isPro), themeId === current];
         const name = t(`theme.${themeId}`);
         return (
-          <Pressable
+          <Touchable
             key={themeId}
             testID={`option-${themeId}`}
             role="radio"
@@ -47,7 +48,7 @@ export function ThemeGrid(): ReactNode {
             <Text variant={chosen ? 'label' : 'caption'} tone={chosen ? 'text' : 'muted'} align="center">
               {name}
             </Text>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from '../ui/Icon';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 export interface Option {
   value: string;
@@ -34,7 +35,7 @@ export function OptionRow({
   const tone = danger ? 'danger' : chosen ? 'onAccentSoft' : 'text';
   const quietTone = tone === 'text' ? 'muted' : tone;
   return (
-    <Pressable
+    <Touchable
       testID={`option-${value}`}
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
@@ -57,6 +58,6 @@ export function OptionRow({
       {aside !== undefined && <Text tone={quietTone}>{aside}</Text>}
       {busy && <Spinner />}
       {chosen && <Icon name="check" tone={tone} />}
-    </Pressable>
+    </Touchable>
   );
 }

@@ -35,7 +35,7 @@ export function Button({
       {...props}
       role="button"
       aria-busy={busy}
-      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-xl py-2 ${small ? 'min-h-11 px-3' : 'min-h-12 px-4'} ${surface} ${className}`}
+      className={`min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-xl py-2 ${small ? 'min-h-11 px-3' : 'min-h-12 px-4'} ${surface} ${className}`}
     >
       {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} size={small ? 20 : 22} />}
       {label !== '' && (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps, type ViewProps, type ViewStyle } from 'react-native';
+import { View, type PressableProps, type ViewProps, type ViewStyle } from 'react-native';
+import { Touchable } from './Touchable';
 
 const STATES = {
   plain: 'border-outline bg-card',
@@ -27,7 +28,7 @@ export function CardButton({
   ...props
 }: PressableProps & Stateful): ReactNode {
   return (
-    <Pressable
+    <Touchable
       role="button"
       {...props}
       style={SOFT_SHADOW}

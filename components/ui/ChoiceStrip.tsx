@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface ChoiceStripProps<Value> {
   label: string;
@@ -24,7 +25,7 @@ export function ChoiceStrip<Value extends string>({
       className={`max-w-full flex-row flex-wrap rounded-xl bg-well ${className}`}
     >
       {choices.map(({ value, text, label: spoken }) => (
-        <Pressable
+        <Touchable
           key={value}
           role="radio"
           aria-label={spoken}
@@ -40,7 +41,7 @@ export function ChoiceStrip<Value extends string>({
               {text}
             </Text>
           </View>
-        </Pressable>
+        </Touchable>
       ))}
     </View>
   );

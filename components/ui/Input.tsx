@@ -33,7 +33,7 @@ export function Input({ className = '', style, ...props }: InputProps): ReactNod
       selectionColor={Platform.OS === 'android' ? `${palette.accent}55` : palette.accent}
       cursorColor={palette.accent}
       selectionHandleColor={palette.accent}
-      className={`min-w-0 py-0 text-text web:caret-accent web:outline-none ${className}`}
+      className={`min-w-0 py-0 text-text web:!text-text web:caret-accent web:placeholder:!text-muted web:outline-none ${className}`}
       style={[{ textAlign: useDirection() === 'rtl' ? 'right' : 'left' }, style]}
     />
   );

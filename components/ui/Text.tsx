@@ -6,8 +6,6 @@ const VARIANTS = {
   title: 'font-bold text-2xl',
   heading: 'font-bold text-xl',
   section: 'font-bold text-lg',
-  key: 'font-medium text-2xl',
-  sign: 'font-medium text-xl',
   entry: 'font-normal text-[1.375rem] leading-7',
   strong: 'font-semibold text-base leading-[1.375rem]',
   body: 'font-normal text-base',
@@ -15,6 +13,10 @@ const VARIANTS = {
   caption: 'font-normal text-sm',
   badge: 'font-semibold text-xs',
   small: 'font-medium text-xs',
+  // These stand on keys and tiles of a fixed size.
+  key: 'font-medium text-[24px] leading-[32px]',
+  sign: 'font-medium text-[20px] leading-[28px]',
+  tile: 'font-medium text-[12px] leading-[16px]',
 } as const;
 
 const TONES = {

@@ -1,0 +1,138 @@
+import { expect, test } from './fixture';
+
+const SHOP = '- Oats 2.40\n- Tea\n- Rice 3×1.10';
+
+test('a pasted list becomes lines, and can be undone', async ({ user }) => {
+  await user.create({ paste: SHOP });
+  await expect(user.see('line-name')).toHaveText(['Oats', 'Tea', 'Rice']);
+  await expect(user.see('total')).toHaveText('5.7');
+  await expect(user.see('toast')).toContainText('3 lines added. 1 needs an amount.');
+  await user.tap('toast-undo');
+  await expect(user.see('progress')).toHaveText('0/0');
+});
+
+test('sorting changes the view, and dragging the manual order', async ({ user, page }) => {
+  await user.create({ paste: SHOP });
+  await user.tap(user.line(0, 'check'));
+  for (const [order, names] of Object.entries({
+    name: 'Oats Rice Tea',
+    value: 'Rice Oats Tea',
+    checkedLast: 'Tea Rice Oats',
+    manual: 'Oats Tea Rice',
+  })) {
+    await user.tap('line-sort', `option-${order}`);
+    await expect(user.see('line-name')).toHaveText(names.split(' '));
+  }
+  await user.swipe(user.line(0, 'handle'), 0, 160);
+  await expect(user.see('line-name')).toHaveText(['Tea', 'Rice', 'Oats']);
+  await page.reload();
+  await user.tap('calculation-row');
+  await expect(user.see('line-name')).toHaveText(['Tea', 'Rice', 'Oats']);
+});
+
+test('a long list scrolls by touch, and drags where it is scrolled to', async ({ user }) => {
+  await user.create({ paste: Array.from({ length: 40 }, (_, index) => `Item${index}: 1`).join('\n') });
+  await user.tap('back', 'calculation-row');
+  const item = (index) =>
+    user.see('line').filter({ has: user.page.getByText(`Item${index}`, { exact: true }) });
+  await user.swipe(item(8), 0, -500);
+  await expect(item(0)).not.toBeInViewport();
+  await user.page.waitForTimeout(1500);
+  await item(20).evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await user.swipe(item(20).getByTestId('line-handle'), 0, 80);
+  await expect
+    .poll(async () => (await user.see('line-name').allTextContents()).join())
+    .toContain('Item19,Item21,Item20,Item22');
+});
+
+test('the Line Sheet reads free text, lists shares and deletes with Undo', async ({ user }) => {
+  await user.create({ currency: 'USD' });
+  await user.tap('key-split');
+  await user.fill('sheet-name', 'Dinner');
+  await user.fill('sheet-expression', '5k');
+  await expect(user.see('sheet-error')).toHaveText('Not a number');
+  await user.fill('sheet-expression', '2 x $25');
+  await user.fill('split-people', '3');
+  await expect(user.see('split-share')).toHaveText(['$16.67', '$16.67', '$16.66']);
+  await user.fill(user.see('split-label').nth(1), 'Guest');
+  await user.tap('delete-line');
+  await expect(user.see('total')).toHaveText('$0.00');
+  await user.tap('toast-undo');
+  await expect(user.see('line')).toHaveText([/Dinner.*\$16\.67/]);
+  await user.hold('line');
+  await expect(user.see('split-label').nth(1)).toHaveValue('Guest');
+});
+
+test('a count out of range gets a message, and the last good one stands', async ({ user, page }) => {
+  await user.create({ keys: '10' });
+  await user.tap('key-repeat');
+  await user.fill('repeat-count', '36');
+  for (const bad of ['601', '0', '', '1.5']) {
+    await user.fill('repeat-count', bad);
+    await expect(user.see('sheet-error')).toHaveText('Enter a whole number from 1 to 600.');
+    await expect(user.see('sheet-result')).toHaveText('360');
+  }
+  await user.see('repeat-count').selectText();
+  await page.keyboard.type('700');
+  await user.tap('sheet-done');
+  await expect(user.see('total')).toHaveText('360');
+});
+
+test('a note says so when rounded rows miss the exact total', async ({ user }) => {
+  await user.create({ currency: 'USD', keys: '20/3\n20/3\n20/3' });
+  await expect(user.see('line-result')).toHaveText(['$6.67', '$6.67', '$6.67']);
+  await expect(user.see('total')).toHaveText('$20.00');
+  await expect(user.see('list-note')).toContainText('The total is exact');
+});
+
+test('the picker puts the device’s currency first, searches names and symbols, and takes a unit', async ({
+  user,
+  page,
+}) => {
+  await user.create({ keys: '2.5' });
+  await user.tap('currency-chip');
+  await expect(page.getByRole('radio').nth(1)).toContainText('US Dollar');
+  for (const [query, code] of [
+    ['złoty', 'PLN'],
+    ['₹', 'INR'],
+    ['xcg', 'XCG'],
+  ]) {
+    await user.fill('picker-search', query);
+    await expect(user.see(`option-${code}`)).toBeVisible();
+  }
+  await user.fill('picker-search', 'kg');
+  await user.tap('option-unit');
+  await expect(user.see('total')).toHaveText('2.5 kg');
+});
+
+test('an emptied title goes back to what it was', async ({ user, page }) => {
+  await user.create({ title: 'Trip' });
+  await user.fill('title', '  ');
+  await page.keyboard.press('Enter');
+  await expect(user.see('title')).toHaveValue('Trip');
+});
+
+test('Delete asks first and offers Undo for five seconds', async ({ user }) => {
+  await user.create({ title: 'Trip', keys: '5' });
+  await user.tap('editor-menu', 'option-duplicate');
+  await expect(user.see('title')).toHaveValue('Trip (copy)');
+  await user.tap('editor-menu', 'option-delete', 'confirm');
+  await expect(user.see('calculation-row')).toHaveCount(1);
+  await user.tap('toast-undo');
+  await expect(user.see('calculation-row')).toHaveCount(2);
+
+  await user.hold(user.see('calculation-row').first());
+  await user.tap('option-delete', 'confirm');
+  await expect(user.see('toast-undo')).toBeVisible();
+  await expect(user.see('toast-undo')).toBeHidden();
+  await expect(user.see('calculation-row')).toHaveText([/^TripToday/]);
+});
+
+test('a damaged calculation is reported, and the others open', async ({ user, page }) => {
+  await page.goto('/?sample=3x2');
+  await expect(user.see('calculation-row')).toHaveCount(3);
+  await page.evaluate(() => localStorage.setItem('sumtick:v1:calculation:sample-1', '{"version":1,"na'));
+  await page.reload();
+  await expect(user.see('toast')).toContainText('damaged');
+  await expect(user.see('calculation-row')).toHaveCount(2);
+});
