@@ -25,7 +25,7 @@ export function useEdgeScroll(list: RefObject<FlatList<Line> | null>): DragProps
     frame.current = requestAnimationFrame(step);
     if (!values.current) return;
     const { hoverOffset, scrollOffset, activeCellSize, containerSize, touchTranslate } = values.current;
-    const top = hoverOffset.get() - scrollOffset.get();
+    const top = hoverOffset.value - scrollOffset.get();
     const heading = Math.sign(touchTranslate.get());
     const room = heading < 0 ? top : containerSize.get() - top - activeCellSize.get();
     if (room >= EDGE) return;

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useLayoutEffect, type ReactNode } from 'react';
-import { Appearance, Platform, View } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import { isDark, PALETTES } from '@/constants/themes';
 import { usableTheme } from '@/core/locks';
 import { useDirection, useLocale } from '@/hooks/useLocale';

@@ -1,16 +1,4 @@
-const KEY_NAMES = {
-  '.': 'decimal',
-  '+': 'plus',
-  '-': 'minus',
-  '*': 'times',
-  '/': 'divide',
-  '(': 'open',
-  ')': 'close',
-  '%': 'percent',
-  '<': 'backspace',
-  C: 'clear',
-  '\n': 'enter',
-};
+import { keyIds } from '../support/keys';
 
 /** Someone using the preview by touch. Methods take a test id or a locator. */
 export async function userOf(page) {
@@ -36,8 +24,7 @@ export async function userOf(page) {
     async tap(...targets) {
       for (const target of targets) await see(target).tap();
     },
-    /** `<` is ⌫ and a line break is ↵. */
-    keys: (keys) => user.tap(...[...keys].map((key) => `key-${KEY_NAMES[key] ?? key}`)),
+    keys: (keys) => user.tap(...keyIds(keys)),
     async hold(target, duration = 800) {
       await touch('touchStart', await centreOf(target));
       await page.waitForTimeout(duration);

@@ -13,3 +13,20 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+
+let mockIds = 0;
+jest.mock('expo-crypto', () => ({ randomUUID: () => `id${++mockIds}` }));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' }] }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(async () => '') }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
+}));
+
+// From the draggable list's own imports, and from the sheet, which finds no native views in a test.
+const LIBRARY_WARNINGS = /^InteractionManager has been deprecated|^Couldn't find the scrollable node handle/;
+const { warn } = console;
+console.warn = (message, ...rest) => LIBRARY_WARNINGS.test(message) || warn(message, ...rest);
