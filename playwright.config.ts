@@ -15,7 +15,6 @@ export default defineConfig({
     ...PHONE,
     launchOptions: LAUNCH_OPTIONS,
     actionTimeout: 15_000,
-    permissions: ['clipboard-read', 'clipboard-write'],
   },
   webServer: { command: `http-server dev/dist -a 127.0.0.1 -p ${port} --silent`, port },
 });

@@ -2,7 +2,9 @@ import tailwind from '@/tailwind.config';
 import { PALETTES } from './themes';
 
 function luminance(hex) {
-  const [r, g, b] = [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16) / 255).map((c) => (c <= 0.04045 ? c / 12.92 : ((c + 0.055) / 1.055) ** 2.4));
+  const [r, g, b] = [1, 3, 5]
+    .map((at) => parseInt(hex.slice(at, at + 2), 16) / 255)
+    .map((c) => (c <= 0.04045 ? c / 12.92 : ((c + 0.055) / 1.055) ** 2.4));
   return 0.2126 * r + 0.7152 * g + 0.0722 * b + 0.05;
 }
 const contrast = (a, b) => Math.max(luminance(a) / luminance(b), luminance(b) / luminance(a));
@@ -21,7 +23,9 @@ const SURFACES = {
 
 test.each(Object.entries(PALETTES))('%s keeps 4.5:1', (_, palette) => {
   const weak = Object.entries(SURFACES).flatMap(([ink, surfaces]) =>
-    surfaces.filter((surface) => !(contrast(palette[ink], palette[surface]) >= 4.5)).map((surface) => `${ink} on ${surface}`),
+    surfaces
+      .filter((surface) => !(contrast(palette[ink], palette[surface]) >= 4.5))
+      .map((surface) => `${ink} on ${surface}`),
   );
   expect(weak).toEqual([]);
 });

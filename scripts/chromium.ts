@@ -1,4 +1,4 @@
-import type { LaunchOptions } from '@playwright/test';
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import which from 'which';
 
 function findChromium(): string {
@@ -18,9 +18,10 @@ export const LAUNCH_OPTIONS: LaunchOptions = {
   args: ['--disable-gpu', '--disable-quic'],
 };
 
-export const PHONE = {
+export const PHONE: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
   isMobile: true,
   locale: 'en-US',
-} as const;
+  permissions: ['clipboard-read', 'clipboard-write'],
+};

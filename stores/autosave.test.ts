@@ -20,9 +20,20 @@ test('version 1 opens whole, and opening it writes nothing', async () => {
   const stores = await phone.launch();
   const trip = stores.library.find('trip');
   expect({ version: 1, ...trip }).toMatchObject(fixture[TRIP]);
-  expect(trip.lines[2]).toMatchObject({ name: '', checked: false, repeatCount: 12, repeatPeriod: 'month', splitPeople: 2 });
+  expect(trip.lines[2]).toMatchObject({
+    name: '',
+    checked: false,
+    repeatCount: 12,
+    repeatPeriod: 'month',
+    splitPeople: 2,
+  });
   expect(total(tallyOf(trip.lines), 2)).toBe('364.80');
-  expect(stores.library.find('pack')).toMatchObject({ unit: 'kg', currencyCode: null, progressMode: 'count', lineSort: 'manual' });
+  expect(stores.library.find('pack')).toMatchObject({
+    unit: 'kg',
+    currencyCode: null,
+    progressMode: 'count',
+    lineSort: 'manual',
+  });
   expect({ version: 1, ...stores.settings.getState() }).toEqual(fixture['sumtick:v1:settings']);
   expect({ version: 1, ...stores.pro.getState().entitlement }).toEqual(fixture['sumtick:v1:entitlement']);
   await stores.saveNow();
@@ -45,7 +56,9 @@ test('a corrupt value moves to a backup key', async () => {
   phone.values.set(TRIP, '{"version":1,"na');
   const stores = await phone.launch();
   expect([namesOf(stores), toldOf(stores)]).toEqual([['Hiking pack'], ['corrupt']]);
-  expect([...phone.values].filter(([key]) => key.includes(TRIP))).toEqual([[expect.stringMatching(/^sumtick:backup:/), '{"version":1,"na']]);
+  expect([...phone.values].filter(([key]) => key.includes(TRIP))).toEqual([
+    [expect.stringMatching(/^sumtick:backup:/), '{"version":1,"na'],
+  ]);
   expect(toldOf(await phone.launch())).toEqual([]);
 });
 
@@ -118,7 +131,9 @@ test('an app that is ended between two writes keeps the first, and the second’
 
 test('300 calculations of 25 lines, over 2 MB together, all open', async () => {
   const stores = await phone.launch();
-  const lines = Array.from({ length: 25 }, (_, id) => newLine(String(id), { name: '家'.repeat(60), expression: '1'.repeat(99) }));
+  const lines = Array.from({ length: 25 }, (_, id) =>
+    newLine(String(id), { name: '家'.repeat(60), expression: '1'.repeat(99) }),
+  );
   for (let count = 0; count < 300; count++) stores.library.update(stores.library.create().id, { lines });
   await stores.saveNow();
   expect(Buffer.byteLength([...phone.values.values()].join())).toBeGreaterThan(2_000_000);
@@ -137,5 +152,7 @@ test('an edit past 1.5 MB is refused whole, and what came before it opens', asyn
   expect(editor.saved().lines.at(-1).splitLabels).toEqual([]);
   const bytes = Buffer.byteLength(phone.values.get(phone.writes[0]));
   expect([bytes > 1_480_000, bytes <= 1_500_000]).toEqual([true, true]);
-  expect(expressionsOf((await phone.launch()).library.find(editor.saved().id))).toEqual(expressionsOf(editor.saved()));
+  expect(expressionsOf((await phone.launch()).library.find(editor.saved().id))).toEqual(
+    expressionsOf(editor.saved()),
+  );
 });

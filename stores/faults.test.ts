@@ -2,7 +2,10 @@
 import * as fc from 'fast-check';
 import { createPhone, libraryOf, openEditor, undo } from '@/test/support/phone';
 
-const contentOf = ({ name, lines }) => ({ name, lines: lines.map((line) => [line.name, line.expression, line.checked]) });
+const contentOf = ({ name, lines }) => ({
+  name,
+  lines: lines.map((line) => [line.name, line.expression, line.checked]),
+});
 
 /** Each does something in the Editor, and the same to the model's `{ name, lines }`. */
 const EDITS = {
@@ -44,13 +47,18 @@ async function play(actions) {
   async function save(write) {
     phone.writes.length = 0;
     await write();
-    for (const [, id] of phone.writes.map((key) => key.split(':calculation:'))) if (id) saved[id] = JSON.stringify(open[id]);
+    for (const [, id] of phone.writes.map((key) => key.split(':calculation:')))
+      if (id) saved[id] = JSON.stringify(open[id]);
   }
 
   async function restart() {
     stores = await phone.launch();
-    open = Object.fromEntries(libraryOf(stores).map((calculation) => [calculation.id, contentOf(calculation)]));
-    const readable = Object.keys(saved).filter((id) => saved[id] && !phone.fails('list') && !phone.fails('read', id));
+    open = Object.fromEntries(
+      libraryOf(stores).map((calculation) => [calculation.id, contentOf(calculation)]),
+    );
+    const readable = Object.keys(saved).filter(
+      (id) => saved[id] && !phone.fails('list') && !phone.fails('read', id),
+    );
     expect(open).toEqual(Object.fromEntries(readable.map((id) => [id, JSON.parse(saved[id])])));
   }
 
@@ -60,11 +68,18 @@ async function play(actions) {
     else if (action === 'background') await save(stores.saveNow);
     else if (action === 'restart') await restart();
     else if (action === 'heal') phone.fails = () => false;
-    else if (action === 'break') phone.fails = (operation, key = '0') => operation === ['write', 'read', 'write', 'list'][n % 4] && (key.at(-1) * n) % 3 === 0;
-    else if (action === 'create' || !calculation) open[stores.library.create().id] = { name: libraryOf(stores)[0].name, lines: [] };
+    else if (action === 'break')
+      phone.fails = (operation, key = '0') =>
+        operation === ['write', 'read', 'write', 'list'][n % 4] && (key.at(-1) * n) % 3 === 0;
+    else if (action === 'create' || !calculation)
+      open[stores.library.create().id] = { name: libraryOf(stores)[0].name, lines: [] };
     else if (action === 'duplicate') {
       const { name, lines } = open[calculation.id];
-      if (name.length < 50) stores.library.duplicate(calculation, ({ id }) => (open[id] = { name: `${name} (copy)`, lines: lines.map((line) => [...line]) }));
+      if (name.length < 50)
+        stores.library.duplicate(
+          calculation,
+          ({ id }) => (open[id] = { name: `${name} (copy)`, lines: lines.map((line) => [...line]) }),
+        );
     } else if (action === 'remove') {
       stores.library.remove(calculation.id);
       if (n % 2) delete open[calculation.id];
@@ -85,7 +100,21 @@ async function play(actions) {
 
 test('through 12,000 random actions, whatever was saved always comes back', async () => {
   jest.useFakeTimers();
-  const action = fc.constantFrom(...Object.keys(EDITS), 'create', 'duplicate', 'remove', 'wait', 'wait', 'background', 'restart', 'break', 'heal');
+  const action = fc.constantFrom(
+    ...Object.keys(EDITS),
+    'create',
+    'duplicate',
+    'remove',
+    'wait',
+    'wait',
+    'background',
+    'restart',
+    'break',
+    'heal',
+  );
   const session = fc.array(fc.tuple(action, fc.nat(999)), { minLength: 200, maxLength: 200 });
-  await fc.assert(fc.asyncProperty(fc.noBias(session), play).afterEach(() => jest.clearAllTimers()), { numRuns: 60, endOnFailure: true });
+  await fc.assert(
+    fc.asyncProperty(fc.noBias(session), play).afterEach(() => jest.clearAllTimers()),
+    { numRuns: 60, endOnFailure: true },
+  );
 });

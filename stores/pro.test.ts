@@ -14,7 +14,8 @@ afterEach(() => jest.clearAllTimers());
 
 const isPro = () => stores.pro.getState().entitlement.isPro;
 const paywallReason = () => stores.pro.getState().paywall?.reason;
-const repeating = () => libraryOf(stores).flatMap(({ lines }) => lines.filter((line) => line.repeatEnabled)).length;
+const repeating = () =>
+  libraryOf(stores).flatMap(({ lines }) => lines.filter((line) => line.repeatEnabled)).length;
 
 function withRepeats(count) {
   const editor = openEditor(stores);
@@ -25,7 +26,11 @@ function withRepeats(count) {
   return editor;
 }
 
-test.each([['cancel', 'cancelled'], ['fail', 'failed'], ['offline', 'failed']])('a purchase under "%s" changes nothing', async (fault, message) => {
+test.each([
+  ['cancel', 'cancelled'],
+  ['fail', 'failed'],
+  ['offline', 'failed'],
+])('a purchase under "%s" changes nothing', async (fault, message) => {
   const before = stores.pro.getState();
   phone.storeFault = fault;
   await stores.pro.buy('yearly');
@@ -54,7 +59,9 @@ test('restore finds a purchase made elsewhere, or says that there is none', asyn
 
 test('a slow check does not undo a purchase', async () => {
   let answer;
-  jest.spyOn(phone.billing, 'getEntitlement').mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+  jest
+    .spyOn(phone.billing, 'getEntitlement')
+    .mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
   const checking = stores.pro.check();
   await stores.pro.buy('monthly');
   answer(NO_ENTITLEMENT);
@@ -85,7 +92,12 @@ test('after a lapse five repeat lines keep working and can be undeleted, but a s
   undo(stores);
   stores.library.remove(editor.saved().id);
   undo(stores);
-  expect([isPro(), repeating(), editor.saved().lines[4].repeatCount, paywallReason()]).toEqual([false, 5, 3, undefined]);
+  expect([isPro(), repeating(), editor.saved().lines[4].repeatCount, paywallReason()]).toEqual([
+    false,
+    5,
+    3,
+    undefined,
+  ]);
   withRepeats(1);
   expect([repeating(), paywallReason()]).toEqual([5, 'repeat']);
 });

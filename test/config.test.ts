@@ -3,15 +3,22 @@ import { LANGUAGES } from '@/constants/languages';
 
 // The native projects' settings, as the config plugins would write them.
 const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-const { android, ios } = JSON.parse(execSync('npx expo config --type introspect --json', { env }))._internal.modResults;
+const { android, ios } = JSON.parse(execSync('npx expo config --type introspect --json', { env }))._internal
+  .modResults;
 
 test('Android’s storage cap is raised', () =>
-  expect(android.gradleProperties).toContainEqual({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '512' }));
+  expect(android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '512',
+  }));
 
 test('iOS backs the data up', () => expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false));
 
 test('no permission is asked for', () => {
-  expect(android.manifest.manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove')).toEqual([]);
+  expect(
+    android.manifest.manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove'),
+  ).toEqual([]);
   expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
 });
 

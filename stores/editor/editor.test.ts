@@ -55,7 +55,10 @@ test('a row stays put while it is edited, and sorting keeps the manual order', (
   editor.tick(editor.getState().rows[0].id);
   expect(rowNames()).toEqual(['Rice', 'Tea']);
   editor.hide();
-  expect([rowNames(), expressions()]).toEqual([['Tea', 'Rice'], ['100', '5']]);
+  expect([rowNames(), expressions()]).toEqual([
+    ['Tea', 'Rice'],
+    ['100', '5'],
+  ]);
 });
 
 test('a pasted amount goes in at the caret, but never joins a number', () => {
@@ -85,25 +88,38 @@ test('Untick all can be undone, even after the Editor has been reopened', () => 
 test('through any actions, the rows are the saved lines and at most one blank, and the total is theirs', () => {
   const pick = (n) => editor.getState().rows[n % editor.getState().rows.length];
   const actions = [
-    (n) => editor.keys('1/(3+.%'[n % 7]), (n) => editor.keys(`${n}\n`), () => editor.press('backspace'), () => editor.clear(), () => editor.hide(),
-    () => editor.addLine(), () => editor.deleteLine(), (n) => editor.step(n % 2 ? 1 : -1), (n) => editor.paste(`Tea ${n}\nRice`),
-    (n) => pick(n) && editor.select(pick(n)), (n) => editor.tick(pick(n)?.id), (n) => editor.move(pick(n)?.id, 1),
-    (n) => editor.change({ name: n % 2 ? '' : 'Oats' }), (n) => editor.update({ lineSort: ['manual', 'name', 'value', 'checkedLast'][n % 4] }),
+    (n) => editor.keys('1/(3+.%'[n % 7]),
+    (n) => editor.keys(`${n}\n`),
+    () => editor.press('backspace'),
+    () => editor.clear(),
+    () => editor.hide(),
+    () => editor.addLine(),
+    () => editor.deleteLine(),
+    (n) => editor.step(n % 2 ? 1 : -1),
+    (n) => editor.paste(`Tea ${n}\nRice`),
+    (n) => pick(n) && editor.select(pick(n)),
+    (n) => editor.tick(pick(n)?.id),
+    (n) => editor.move(pick(n)?.id, 1),
+    (n) => editor.change({ name: n % 2 ? '' : 'Oats' }),
+    (n) => editor.update({ lineSort: ['manual', 'name', 'value', 'checkedLast'][n % 4] }),
     () => stores.notices.getState().latest?.undo?.(),
   ];
   const idsOf = (lines) => [...new Set(lines.filter(Boolean).map((line) => line.id))].sort();
   fc.assert(
-    fc.property(fc.array(fc.tuple(fc.nat(actions.length - 1), fc.nat(99)), { maxLength: 60, size: 'max' }), (steps) => {
-      editor.close();
-      editor = openEditor(stores);
-      for (const [action, n] of steps) {
-        actions[action](n);
-        const { rows, draft, calculation } = editor.getState();
-        expect(rows.map((line) => line.id).sort()).toEqual(idsOf([...calculation.lines, draft?.line]));
-        expect(calculation.lines.some(isBlank)).toBe(false);
-      }
-      editor.hide();
-      expect(total(editor.getState().tally, 6)).toBe(total(tallyOf([...editor.saved().lines]), 6));
-    }),
+    fc.property(
+      fc.array(fc.tuple(fc.nat(actions.length - 1), fc.nat(99)), { maxLength: 60, size: 'max' }),
+      (steps) => {
+        editor.close();
+        editor = openEditor(stores);
+        for (const [action, n] of steps) {
+          actions[action](n);
+          const { rows, draft, calculation } = editor.getState();
+          expect(rows.map((line) => line.id).sort()).toEqual(idsOf([...calculation.lines, draft?.line]));
+          expect(calculation.lines.some(isBlank)).toBe(false);
+        }
+        editor.hide();
+        expect(total(editor.getState().tally, 6)).toBe(total(tallyOf([...editor.saved().lines]), 6));
+      },
+    ),
   );
 });

@@ -7,7 +7,9 @@ async function speaking(language) {
   const locale = createLocaleStore(() => []);
   await locale.switchTo(language);
   const sections = Object.entries(locale.translator.getResourceBundle(language, 'translation'));
-  const words = sections.flatMap(([section, texts]) => Object.entries(texts).map(([key, text]) => [`${section}.${key}`, text]));
+  const words = sections.flatMap(([section, texts]) =>
+    Object.entries(texts).map(([key, text]) => [`${section}.${key}`, text]),
+  );
   return { ...locale.getState(), t: locale.translator.t, words: Object.fromEntries(words) };
 }
 
@@ -16,19 +18,27 @@ const placeholders = (text) => (text.match(/\{\{.*?\}\}/g) ?? []).sort();
 test.each(LANGUAGES)('%s has every key, placeholder, plural form and currency', async (language) => {
   const { words: english } = await speaking('en');
   const { words, currencyNames } = await speaking(language);
-  const forms = Object.keys(plurals.supplemental['plurals-type-cardinal'][language]).map((rule) => rule.split('-').at(-1));
+  const forms = Object.keys(plurals.supplemental['plurals-type-cardinal'][language]).map((rule) =>
+    rule.split('-').at(-1),
+  );
 
   const expected = {};
   for (const [key, text] of Object.entries(english)) {
     const [base, isPlural] = key.split('_');
     // Arabic says "one day" and "two days" without a figure.
-    const spelledOut = (form) => language === 'ar' && ['one', 'two'].includes(form) && !words[`${base}_${form}`].includes('{{');
-    if (isPlural) for (const form of forms) expected[`${base}_${form}`] = spelledOut(form) ? [] : placeholders(text);
+    const spelledOut = (form) =>
+      language === 'ar' && ['one', 'two'].includes(form) && !words[`${base}_${form}`].includes('{{');
+    if (isPlural)
+      for (const form of forms) expected[`${base}_${form}`] = spelledOut(form) ? [] : placeholders(text);
     else expected[key] = placeholders(text);
   }
-  expect(Object.fromEntries(Object.entries(words).map(([key, text]) => [key, text && placeholders(text)]))).toEqual(expected);
+  expect(
+    Object.fromEntries(Object.entries(words).map(([key, text]) => [key, text && placeholders(text)])),
+  ).toEqual(expected);
 
-  const leftInEnglish = Object.keys(words).filter((key) => words[key] === english[key] && /[a-z]+ [a-z]{2,} /.test(words[key]));
+  const leftInEnglish = Object.keys(words).filter(
+    (key) => words[key] === english[key] && /[a-z]+ [a-z]{2,} /.test(words[key]),
+  );
   if (language !== 'en') expect(leftInEnglish).toEqual([]);
   expect(CURRENCY_CODES.filter((code) => !currencyNames[code]?.every(Boolean))).toEqual([]);
 });

@@ -11,18 +11,21 @@ jest.mock('@/core/expression/evaluate', () => {
 });
 jest.mock('@/components/ui/Text', () => ({ Text: jest.fn(jest.requireActual('@/components/ui/Text').Text) }));
 
-test.each([20, 2000])('among %d lines, a key redraws the active row and the footer, and evaluates no other line', async (count) => {
-  await fillEmptyLibrary(AsyncStorage, 1, count);
-  await launch();
-  await tap('calculation-row');
-  const name = screen.getAllByTestId('line-name')[2];
-  await tap(name);
-  keys('C4');
+test.each([20, 2000])(
+  'among %d lines, a key redraws the active row and the footer, and evaluates no other line',
+  async (count) => {
+    await fillEmptyLibrary(AsyncStorage, 1, count);
+    await launch();
+    await tap('calculation-row');
+    const name = screen.getAllByTestId('line-name')[2];
+    await tap(name);
+    keys('C4');
 
-  jest.clearAllMocks();
-  keys('2');
-  expect(evaluate.mock.calls).toEqual([['42']]);
-  const drawn = new Set(Text.mock.calls.map(([props]) => props.children));
-  const footer = ['Ticked', see('ticked-total').props.children, 'Total', see('total').props.children];
-  expect(drawn).toEqual(new Set(['2', name.props.children, '$42.00', ...footer]));
-});
+    jest.clearAllMocks();
+    keys('2');
+    expect(evaluate.mock.calls).toEqual([['42']]);
+    const drawn = new Set(Text.mock.calls.map(([props]) => props.children));
+    const footer = ['Ticked', see('ticked-total').props.children, 'Total', see('total').props.children];
+    expect(drawn).toEqual(new Set(['2', name.props.children, '$42.00', ...footer]));
+  },
+);

@@ -16,7 +16,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 let mockIds = 0;
 jest.mock('expo-crypto', () => ({ randomUUID: () => `id${++mockIds}` }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' }] }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' }],
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(async () => '') }));
 jest.mock('expo-haptics', () => ({

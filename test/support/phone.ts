@@ -44,7 +44,11 @@ export function createPhone() {
     async launch(overrides) {
       const turn = ++launches;
       const stores = await openStores({
-        keyValues: androidStorage(phone.values, async (...call) => (await phone.fails(...call)) || turn !== launches, (key) => phone.writes.push(key)),
+        keyValues: androidStorage(
+          phone.values,
+          async (...call) => (await phone.fails(...call)) || turn !== launches,
+          (key) => phone.writes.push(key),
+        ),
         billing: phone.billing,
         prefersDark: false,
         deviceLocales: () => [{ languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' }],
@@ -56,7 +60,10 @@ export function createPhone() {
       return stores;
     },
   };
-  phone.billing = createFakeStore(androidStorage(new Map()), { fault: () => phone.storeFault, now: () => phone.time });
+  phone.billing = createFakeStore(androidStorage(new Map()), {
+    fault: () => phone.storeFault,
+    now: () => phone.time,
+  });
   return phone;
 }
 
@@ -73,5 +80,6 @@ export function openEditor(stores, calculation) {
 
 export const expressionsOf = ({ lines }) => lines.map((line) => line.expression);
 export const libraryOf = (stores) => stores.library.getState().calculations;
-export const toldOf = (stores) => stores.notices.getState().latest?.messages.map((message) => message.key ?? message) ?? [];
+export const toldOf = (stores) =>
+  stores.notices.getState().latest?.messages.map((message) => message.key ?? message) ?? [];
 export const undo = (stores) => stores.notices.getState().latest.undo();
