@@ -73,7 +73,11 @@ export const LINE_DEFAULTS: Omit<Line, 'id'> = {
   splitLabels: [],
 };
 
-export const newLine = (id: string, fields?: Partial<Line>): Line => ({ ...LINE_DEFAULTS, ...fields, id });
+export const newLine = (id: string, fields?: Partial<typeof LINE_DEFAULTS>): Line => ({
+  id,
+  ...LINE_DEFAULTS,
+  ...fields,
+});
 
 export const isBlank = (line: Line): boolean =>
   !line.name && !line.expression && !line.repeatEnabled && !line.splitEnabled;

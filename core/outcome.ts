@@ -15,10 +15,12 @@ export type Outcome =
     }>;
 
 /** The one source of a line's figures, for rows, totals, sorting and export. A line without an amount is 0. */
-export const outcomeOf = cachedByIdentity((line: Line): Outcome => {
+export function workOut(line: Line): Outcome {
   const value = line.expression ? evaluate(line.expression) : ZERO;
   if (typeof value === 'string') return { error: value };
   const whole = line.repeatEnabled ? multiply(value, amountOf(line.repeatCount)) : value;
   const result = line.splitEnabled ? divide(whole, amountOf(line.splitPeople)) : whole;
   return { error: null, value, whole, result };
-});
+}
+
+export const outcomeOf = cachedByIdentity(workOut);

@@ -1,10 +1,11 @@
 import type { Decimal } from 'decimal.js';
-import { add, approximate, ONE, round, roundDecimal, tenTo, ZERO, type Amount, type Figure } from './amount';
+import { add, amountOf, Exact, inUnits, ONE, round, tenTo, ZERO, type Amount, type Figure } from './amount';
+import { cachedByIdentity } from './cache';
 
 const ESTIMATE_PLACES = 21;
 
 /**
- * A sum that is within `slack` units of the 21st decimal place of `value`. Adding thousands of different
+ * A sum in units of the 21st decimal place, right to within `slack` of them. Adding thousands of different
  * denominators exactly takes seconds, and the estimate nearly always rounds the same way.
  */
 export interface Estimate {
@@ -14,31 +15,43 @@ export interface Estimate {
 
 export const NOTHING: Estimate = { value: ZERO.numerator, slack: 0 };
 
+const textOf = cachedByIdentity((denominator: Decimal): string => denominator.toString());
+
 function groupByDenominator(amounts: readonly Amount[]): Amount[] {
-  const groups = new Map<string, { numerator: Decimal; denominator: Decimal }>();
-  for (const { numerator, denominator } of amounts) {
-    const key = denominator === ONE ? '' : denominator.toString();
+  const groups = new Map<string | number, { first: Amount; numerators: Decimal[] }>();
+  for (const amount of amounts) {
+    const { numerator, denominator, scale } = amount;
+    const key = denominator === ONE ? scale : `${textOf(denominator)} ${scale}`;
     const group = groups.get(key);
-    if (group) group.numerator = group.numerator.plus(numerator);
-    else groups.set(key, { numerator, denominator });
+    if (group) group.numerators.push(numerator);
+    else groups.set(key, { first: amount, numerators: [numerator] });
   }
-  return [...groups.values()];
+  return [...groups.values()].map(({ first: { denominator, scale }, numerators }) => ({
+    numerator: Exact.sum(...numerators),
+    denominator,
+    scale,
+  }));
 }
+
+/** Whether `units` is all of the amount. A quotient that came out even ends in zeros, so few need the product. */
+const isEven = ({ numerator, denominator, scale }: Amount, units: Decimal): boolean =>
+  denominator === ONE ||
+  (units.sd() < units.sd(true) &&
+    units.times(denominator).eq(numerator.times(tenTo(ESTIMATE_PLACES - scale))));
 
 export function addToEstimate({ value, slack }: Estimate, amounts: readonly Amount[]): Estimate {
   for (const group of groupByDenominator(amounts)) {
-    value = value.plus(approximate(group, ESTIMATE_PLACES));
-    if (group.denominator !== ONE) slack++;
+    const units = inUnits(group, ESTIMATE_PLACES);
+    value = value.plus(units);
+    if (!isEven(group, units)) slack++;
   }
   return { value, slack };
 }
 
 /** A quotient that comes out even needs no denominator, which keeps the exact sum's small. */
 function divideOut(amount: Amount): Amount {
-  const quotient = approximate(amount, ESTIMATE_PLACES);
-  return quotient.times(amount.denominator).eq(amount.numerator)
-    ? { numerator: quotient, denominator: ONE }
-    : amount;
+  const units = inUnits(amount, ESTIMATE_PLACES);
+  return isEven(amount, units) ? amountOf(units, ESTIMATE_PLACES) : amount;
 }
 
 /** Adds halves, so that only the last few additions meet long denominators. */
@@ -50,8 +63,8 @@ function addAll(amounts: readonly Amount[]): Amount {
 
 /** The exact sum of `terms`, rounded once. They are added up only when the estimate's bounds round differently. */
 export function roundSum({ value, slack }: Estimate, places: number, terms: () => readonly Amount[]): Figure {
-  const margin = tenTo(-ESTIMATE_PLACES).times(slack);
-  const low = roundDecimal(value.minus(margin), places);
-  if (slack === 0 || low === roundDecimal(value.plus(margin), places)) return low;
+  const bound = (offset: number): Figure => round(amountOf(value.plus(offset), ESTIMATE_PLACES), places);
+  const low = bound(-slack);
+  if (slack === 0 || low === bound(slack)) return low;
   return round(addAll(groupByDenominator(terms()).map(divideOut)), places);
 }

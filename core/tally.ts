@@ -2,7 +2,7 @@ import { negate, type Amount, type Figure } from './amount';
 import { cachedByIdentity } from './cache';
 import { changedStretch } from './lists';
 import type { Line } from './model';
-import { outcomeOf } from './outcome';
+import { outcomeOf, workOut } from './outcome';
 import { addToEstimate, NOTHING, roundSum, type Estimate } from './sum';
 
 /** The ticked or the unticked lines of a list. */
@@ -13,10 +13,10 @@ export type Tally = Readonly<{ lines: readonly Line[]; ticked: Part; unticked: P
 const NO_LINES: Part = { sum: NOTHING, counted: 0, errors: 0 };
 const EMPTY: Tally = { lines: [], ticked: NO_LINES, unticked: NO_LINES };
 
-function resultsOf(lines: readonly Line[]): Amount[] {
+function resultsOf(lines: readonly Line[], figuresOf: typeof workOut = outcomeOf): Amount[] {
   const results: Amount[] = [];
   for (const line of lines) {
-    const outcome = outcomeOf(line);
+    const outcome = figuresOf(line);
     if (!outcome.error) results.push(outcome.result);
   }
   return results;
@@ -24,7 +24,8 @@ function resultsOf(lines: readonly Line[]): Amount[] {
 
 function exchange(part: Part, removed: readonly Line[], added: readonly Line[]): Part {
   const lost = resultsOf(removed).map(negate);
-  const gained = resultsOf(added);
+  // A first tally keeps no line's outcome: the Library totals thousands of lines that are never shown.
+  const gained = resultsOf(added, part === NO_LINES ? workOut : outcomeOf);
   const counted = gained.length - lost.length;
   return {
     sum: addToEstimate(part.sum, gained.concat(lost)),

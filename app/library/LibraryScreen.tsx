@@ -86,6 +86,8 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode
       />
       <FlatList
         data={matches}
+        // By place, so that a sort or a search refills the rows. Mounting swipeable rows anew is slow.
+        keyExtractor={(_, index) => String(index)}
         renderItem={({ item }) => (
           <View className={`${COLUMN} px-4 pb-2`}>
             <CalculationRow calculation={item} today={today} onAction={act} />
@@ -93,7 +95,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode
         )}
         ListEmptyComponent={nothing}
         ListFooterComponent={BottomInset}
-        windowSize={5}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow pb-16 pt-3"
       />

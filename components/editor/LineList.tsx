@@ -10,6 +10,8 @@ import { LIST_TOP } from './rowLayout';
 import { useEdgeScroll } from './useEdgeScroll';
 import { useRowsInView } from './useRowsInView';
 
+// A FlatList prop that its typings lack. Without it, every cell is redrawn when a line is added.
+const KEEP_CELLS: object = { strictMode: true };
 const FILL = { flex: 1 };
 const CONTENT = { paddingTop: LIST_TOP };
 // The list compares its keys joined without a separator, where `1`, `11` and `11`, `1` would look the same.
@@ -38,6 +40,7 @@ export const LineList = memo(function LineList({ onOpenSheet }: { onOpenSheet():
       ref={list}
       {...listProps}
       {...dragProps}
+      {...KEEP_CELLS}
       data={rows as Line[]}
       keyExtractor={keyOf}
       renderItem={renderItem}

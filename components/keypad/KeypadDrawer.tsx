@@ -47,7 +47,7 @@ export function KeypadDrawer(props: KeypadProps): ReactNode {
         className={`grow justify-end bg-well ${isAway ? 'hidden' : ''} ${isOpen ? '' : 'pointer-events-none'}`}
         style={{ width: isBeside ? width : '100%', paddingBottom: bottom }}
       >
-        <View style={{ height }}>
+        <View className="web:[contain:strict]" style={{ height }}>
           <Keypad {...props} />
         </View>
       </View>

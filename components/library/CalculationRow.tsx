@@ -43,7 +43,7 @@ export const CalculationRow = memo(function CalculationRow({
   const act = (action: CalculationAction): void => onAction(action, calculation);
 
   return (
-    <SwipeActions onAction={act}>
+    <SwipeActions subject={calculation.id} onAction={act}>
       <CardButton
         testID="calculation-row"
         onPress={() => act('open')}

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -56,31 +56,43 @@ function ActionTray({
   );
 }
 
+interface SwipeActionsProps {
+  /** What the row shows. The buttons are put away when it changes. */
+  subject: string;
+  onAction(action: RowAction): void;
+  children: ReactNode;
+}
+
 /**
  * Swipeable is given only an empty room to slide into, and the buttons lie over it: its own left-hand actions,
  * which Arabic needs, are covered by its right-hand ones and take no taps. It is kept left-to-right, as
  * `I18nManager` tells it that it is.
  */
-export function SwipeActions({
-  onAction,
-  children,
-}: {
-  onAction(action: RowAction): void;
-  children: ReactNode;
-}): ReactNode {
+export function SwipeActions({ subject, onAction, children }: SwipeActionsProps): ReactNode {
   const direction = useDirection();
   const swipeable = useRef<SwipeableMethods>(null);
   const translation = useRef<SharedValue<number>>(null);
   const [slide, setSlide] = useState<SharedValue<number> | null>(null);
   const close = (): void => swipeable.current?.close();
 
+  useEffect(() => {
+    const row = swipeable.current;
+    if (slide) return () => row?.close();
+  }, [subject, slide]);
+
   function choose(action: RowAction): void {
     close();
     onAction(action);
   }
 
-  const renderRoom = (_progress: unknown, moved: SharedValue<number>): ReactNode => (
-    <View ref={() => void (translation.current = moved)} style={{ width: WIDTH }} />
+  // Stable, because Swipeable builds its gestures anew whenever one of these changes.
+  const reveal = useCallback(() => setSlide(translation.current), []);
+  const conceal = useCallback(() => setSlide(null), []);
+  const renderRoom = useCallback(
+    (_progress: unknown, moved: SharedValue<number>) => (
+      <View ref={() => void (translation.current = moved)} style={{ width: WIDTH }} />
+    ),
+    [],
   );
 
   return (
@@ -93,9 +105,9 @@ export function SwipeActions({
         leftThreshold={48}
         rightThreshold={48}
         containerStyle={UNCLIPPED}
-        onSwipeableOpenStartDrag={() => setSlide(translation.current)}
-        onSwipeableWillOpen={() => setSlide(translation.current)}
-        onSwipeableClose={() => setSlide(null)}
+        onSwipeableOpenStartDrag={reveal}
+        onSwipeableWillOpen={reveal}
+        onSwipeableClose={conceal}
       >
         <Direction value={direction}>
           {children}

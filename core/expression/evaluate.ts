@@ -5,66 +5,87 @@
  *   product = factor { ("*" | "/" | beside a bracket) factor }
  *   factor  = "-" factor | (number | "(" sum ")") { "%" }
  */
-import { add, amountOf, divide, multiply, negate, ZERO, type Amount } from '../amount';
+import { add, amountOf, divide, multiply, negate, percent, ZERO, type Amount } from '../amount';
 
 export type ExpressionError = 'divideByZero' | 'missingNumber' | 'brackets' | 'ambiguous' | 'unreadable';
 
 interface Reader {
   readonly text: string;
   at: number;
+  /** The character at `at`, or none at the end. */
+  next: string;
   /** The first fault in the text. Reading runs on to its end, because throwing is slow on phones. */
   fault?: ExpressionError;
   dividedByZero: boolean;
 }
 
-const HUNDREDTH = amountOf('0.01');
-const NUMBER = /\d+\.?\d*|\.\d+/y;
+const DIGIT_ZERO = '0'.charCodeAt(0);
+/** A float holds any whole number of this many digits exactly. */
+const SAFE_DIGITS = 15;
+
+function moveTo(reader: Reader, at: number): void {
+  reader.at = at;
+  reader.next = reader.text.charAt(at);
+}
 
 function number(reader: Reader): Amount {
-  const { text, at } = reader;
-  NUMBER.lastIndex = at;
-  if (!NUMBER.test(text)) {
-    reader.fault ??= '+*/%)'.includes(text.charAt(at)) ? 'missingNumber' : 'unreadable';
+  const { text, at: start } = reader;
+  let units = 0;
+  let point = -1;
+  let end = start;
+  for (; end < text.length; end++) {
+    const digit = text.charCodeAt(end) - DIGIT_ZERO;
+    if (digit >= 0 && digit <= 9) units = units * 10 + digit;
+    else if (point < 0 && text[end] === '.') point = end;
+    else break;
+  }
+  const digits = end - start - (point < 0 ? 0 : 1);
+  if (digits === 0) {
+    reader.fault ??= '+*/%)'.includes(reader.next) ? 'missingNumber' : 'unreadable';
     return ZERO;
   }
-  reader.at = NUMBER.lastIndex;
-  return amountOf(text.slice(at, reader.at));
+  moveTo(reader, end);
+  return digits > SAFE_DIGITS
+    ? amountOf(text.slice(start, end))
+    : amountOf(units, point < 0 ? 0 : end - point - 1);
 }
 
 /** Why a sum ended where neither its bracket nor the text did. The paste reader puts `?` after a doubtful number. */
-function strayFault({ text, at }: Reader): ExpressionError {
-  if (at === text.length || text[at] === ')') return 'brackets';
+function strayFault({ text, next }: Reader): ExpressionError {
+  if (next === '' || next === ')') return 'brackets';
   return /\d[.,]\d{3}\?/.test(text) ? 'ambiguous' : 'unreadable';
 }
 
 function bracketed(reader: Reader): Amount {
-  reader.at++;
+  moveTo(reader, reader.at + 1);
   const value = sum(reader);
-  if (reader.text[reader.at] === ')') reader.at++;
+  if (reader.next === ')') moveTo(reader, reader.at + 1);
   else reader.fault ??= strayFault(reader);
   return value;
 }
 
 function factor(reader: Reader): Amount {
-  const first = reader.text[reader.at];
+  const first = reader.next;
   if (first === '-') {
-    reader.at++;
+    moveTo(reader, reader.at + 1);
     return negate(factor(reader));
   }
   let value = first === '(' ? bracketed(reader) : number(reader);
-  for (; reader.text[reader.at] === '%'; reader.at++) value = multiply(value, HUNDREDTH);
+  for (; reader.next === '%'; moveTo(reader, reader.at + 1)) value = percent(value);
   return value;
 }
 
+const isBesideBracket = ({ text, at, next }: Reader): boolean =>
+  next === '(' || (text[at - 1] === ')' && /[\d.]/.test(next));
+
 function product(reader: Reader): Amount {
   let value = factor(reader);
-  while (reader.at < reader.text.length) {
-    const next = reader.text[reader.at];
-    if (next === '*' || next === '/') reader.at++;
-    else if (next !== '(' && !(reader.text[reader.at - 1] === ')' && /[\d.]/.test(next))) break;
+  for (let sign = reader.next; sign !== '' && sign !== '+'; sign = reader.next) {
+    if (sign === '*' || sign === '/') moveTo(reader, reader.at + 1);
+    else if (!isBesideBracket(reader)) break;
 
     const operand = factor(reader);
-    if (next !== '/') value = multiply(value, operand);
+    if (sign !== '/') value = multiply(value, operand);
     else if (operand.numerator.isZero()) reader.dividedByZero = true;
     else value = divide(value, operand);
   }
@@ -73,20 +94,18 @@ function product(reader: Reader): Amount {
 
 function sum(reader: Reader): Amount {
   let value = product(reader);
-  while (reader.at < reader.text.length) {
-    const next = reader.text[reader.at];
-    if (next !== '+' && next !== '-') break;
-    reader.at++;
+  for (let sign = reader.next; sign === '+' || sign === '-'; sign = reader.next) {
+    moveTo(reader, reader.at + 1);
     const operand = product(reader);
-    value = add(value, next === '+' ? operand : negate(operand));
+    value = add(value, sign === '+' ? operand : negate(operand));
   }
   return value;
 }
 
 export function evaluate(text: string): Amount | ExpressionError {
-  const reader: Reader = { text, at: 0, fault: undefined, dividedByZero: false };
+  const reader: Reader = { text, at: 0, next: text.charAt(0), fault: undefined, dividedByZero: false };
   const value = sum(reader);
-  if (reader.at < text.length) reader.fault ??= strayFault(reader);
+  if (reader.next !== '') reader.fault ??= strayFault(reader);
   return reader.fault ?? (reader.dividedByZero ? 'divideByZero' : value);
 }
 
