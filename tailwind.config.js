@@ -8,14 +8,14 @@ const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 10, 11, 12, 14, 16
 module.exports = {
   content: { relative: true, files: ['./app/**/*.{ts,tsx}', './components/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
-  // Each weight of Inter is a family of its own, and a weight on top of one would be synthesised.
-  corePlugins: { fontWeight: false },
   theme: {
-    // The values are in constants/themes.ts, and reach these variables through ThemeFrame.
+    // The values are in constants/themes.ts, and reach these variables through Themed.
     colors: {
       transparent: 'transparent',
       ...Object.fromEntries(TOKENS.map((token) => [token, `var(--${token})`])),
     },
+    // Each weight of Inter is a family of its own. The numbered weights are for the system's typeface.
+    fontWeight: { 400: '400', 500: '500', 600: '600', 700: '700' },
     fontFamily: {
       normal: ['Inter_400Regular', 'sans-serif'],
       medium: ['Inter_500Medium', 'sans-serif'],

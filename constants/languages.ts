@@ -22,3 +22,8 @@ export type Language = keyof typeof LANGUAGE_NAMES;
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 
 export const directionOf = (language: Language): 'ltr' | 'rtl' => (language === 'ar' ? 'rtl' : 'ltr');
+
+const BEYOND_INTER: readonly Language[] = ['ar', 'hi', 'ja', 'ko', 'zh'];
+
+export const typefaceOf = (language: Language): 'inter' | 'system' =>
+  BEYOND_INTER.includes(language) ? 'system' : 'inter';

@@ -2,12 +2,15 @@ import { useTranslation } from 'react-i18next';
 import type { Line } from '@/core/model';
 import { outcomeOf } from '@/core/outcome';
 import { useMeasure } from './useEditor';
-import { useFormat } from './useLocale';
+import { useDirection, useFormat } from './useLocale';
 
 /** A line in the user's language. A part that the line lacks is empty. */
 export type LineText = Readonly<
   Record<'expression' | 'result' | 'error' | 'repeat' | 'people' | 'spoken', string>
 >;
+
+/** Arabic digits would turn a sum around even in a left-to-right paragraph, so its order is forced. */
+const LEFT_TO_RIGHT = '\u202D';
 
 export function useLineText(line: Line): LineText {
   const { t } = useTranslation();
@@ -15,7 +18,8 @@ export function useLineText(line: Line): LineText {
   const measure = useMeasure();
   const outcome = outcomeOf(line);
 
-  const expression = format.expression(line.expression);
+  const order = useDirection() === 'rtl' && line.expression ? LEFT_TO_RIGHT : '';
+  const expression = order + format.expression(line.expression);
   const result = !outcome.error && line.expression ? format.amount(outcome.result, measure) : '';
   const error = outcome.error ? t(`error.${outcome.error}`) : '';
   const repeat = line.repeatEnabled ? t(`duration.${line.repeatPeriod}`, { count: line.repeatCount }) : '';

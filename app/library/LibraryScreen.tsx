@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { BottomInset } from '@/components/layout/BottomInset';
@@ -15,7 +15,7 @@ import { Button } from '@/components/ui/Button';
 import { isLocked } from '@/core/locks';
 import type { Calculation } from '@/core/model';
 import { useLibrary } from '@/hooks/useLibrary';
-import { useIsPro, useStores } from '@/hooks/useStores';
+import { useIsPro, useSetting, useStores } from '@/hooks/useStores';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '../routes';
 
@@ -30,6 +30,10 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode
   const { matches, isEmpty } = useLibrary(query ?? '');
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const close = (): void => setOverlay(null);
+
+  const list = useRef<FlatList>(null);
+  const order = useSetting('librarySort');
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [order, query]);
 
   const act = useCallback(
     (action: CalculationAction, calculation: Calculation) => {
@@ -85,6 +89,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode
         onCreate={create}
       />
       <FlatList
+        ref={list}
         data={matches}
         // By place, so that a sort or a search refills the rows. Mounting swipeable rows anew is slow.
         keyExtractor={(_, index) => String(index)}

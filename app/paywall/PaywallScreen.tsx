@@ -38,7 +38,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     <Screen testID="paywall">
       <Dismissable onDismiss={navigation.goBack} />
       <TopBar leave="close" />
-      <ScrollView contentContainerClassName="w-full max-w-[480px] grow gap-5 self-center px-4">
+      <ScrollView
+        contentContainerClassName={`w-full max-w-[480px] grow self-center px-4 ${isTall ? 'gap-5' : 'gap-2'}`}
+      >
         <View className="items-center gap-2">
           {isTall && <Emblem />}
           <Text role="heading" variant="title" align="center">

@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Line } from '@/core/model';
 import type { LineText } from '@/hooks/useLineText';
-import { useDirection } from '@/hooks/useLocale';
+import { FigureText } from '../shared/FigureText';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
-
-/** Arabic digits would turn a sum around even in a left-to-right paragraph, so its order is forced. */
-const leftToRight = (text: string): string => `\u202D${text}\u202C`;
 
 interface LineFaceProps {
   line: Line;
@@ -21,7 +18,6 @@ interface LineFaceProps {
 /** What a line says: its name, expression and badges, then its result or what is wrong. A wide result drops below. */
 export function LineFace({ line, text, entry, showsName }: LineFaceProps): ReactNode {
   const { t } = useTranslation();
-  const isMirrored = useDirection() === 'rtl';
   const tone = line.checked && !entry ? 'muted' : 'text';
   const badge = entry ? 'raised' : 'soft';
   const struck = line.checked ? 'line-through' : '';
@@ -34,7 +30,7 @@ export function LineFace({ line, text, entry, showsName }: LineFaceProps): React
       tabular
       className={line.name ? '' : struck}
     >
-      {isMirrored ? leftToRight(text.expression) : text.expression}
+      {text.expression}
     </Text>
   ) : (
     <Text variant="caption" tone="muted">
@@ -62,9 +58,9 @@ export function LineFace({ line, text, entry, showsName }: LineFaceProps): React
         </View>
       </View>
       {text.result !== '' && (
-        <Text testID="line-result" variant="strong" tone={tone} align="end" tabular>
+        <FigureText testID="line-result" tone={tone}>
           {text.result}
-        </Text>
+        </FigureText>
       )}
       {text.error !== '' && (
         <Text testID="line-error" variant="label" tone="danger" align="end">

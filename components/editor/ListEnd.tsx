@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { placesOf, rowsAddUp } from '@/core/rounding';
 import { useEditor, useEditorState } from '@/hooks/useEditor';
 import { COLUMN } from '../layout/column';
+import { SNACKBAR_ROOM } from '../layout/Snackbar';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -42,7 +43,7 @@ export function ListEnd(): ReactNode {
   );
   const addUp = useRowsAddUp();
   return (
-    <View className={`${COLUMN} px-4`}>
+    <View className={`${COLUMN} px-4`} style={{ paddingBottom: SNACKBAR_ROOM }}>
       {(isUnwritten || !addUp) && (
         <Text testID="list-note" variant="caption" tone="muted" align="center" className="pb-2">
           {t(isUnwritten ? 'editor.hint' : 'editor.exactNote')}

@@ -10,7 +10,7 @@ import { useFormat } from '@/hooks/useLocale';
 import { BottomInset } from '../layout/BottomInset';
 import { COLUMN } from '../layout/column';
 import { useSnackbarClearance } from '../layout/Snackbar';
-import { BigFigure } from '../shared/BigFigure';
+import { FigureText } from '../shared/FigureText';
 import { IconButton } from '../ui/IconButton';
 import { PillButton } from '../ui/PillButton';
 import { Text } from '../ui/Text';
@@ -67,9 +67,9 @@ function Totals(): ReactNode {
         <Text variant="caption" tone="muted">
           {t('editor.total')}
         </Text>
-        <BigFigure testID="total" align="end">
+        <FigureText testID="total" large>
           {format.total(tally, measure)}
-        </BigFigure>
+        </FigureText>
       </View>
     </View>
   );

@@ -6,6 +6,7 @@ import { changedStretch } from '@/core/lists';
 import type { Line } from '@/core/model';
 import { useEditor } from '@/hooks/useEditor';
 import { positionOf } from '@/stores/editor/view';
+import { useSnackbarCover } from '../layout/Snackbar';
 import { createRowLayout, LIST_TOP } from './rowLayout';
 
 interface RowsInView {
@@ -22,17 +23,19 @@ export function useRowsInView(): RowsInView {
   const editor = useEditor();
   const list = useRef<FlatList<Line>>(null);
   const [layout] = useState(createRowLayout);
-  const viewport = useRef({ top: 0, height: 0 });
+  const viewport = useRef({ top: 0, height: 0, covered: 0 });
   /** A line that arrived while none was active. It is shown once the list has grown to hold it. */
   const arrival = useRef<string>(undefined);
 
   const reveal = useCallback(() => {
     const { rows, draft } = editor.getState();
-    const { top, height } = viewport.current;
+    const { top, height, covered } = viewport.current;
     const row = positionOf(rows, draft?.line.id ?? arrival.current ?? '');
     if (row < 0 || height === 0) return;
     const { offset, length } = layout.of(rows, row);
-    const wanted = Math.max(Math.min(top, offset - LIST_TOP), offset + length - height, 0);
+    const bottomInSight = offset + length - height;
+    const clearOfSnackbar = Math.min(bottomInSight + covered, offset);
+    const wanted = Math.max(Math.min(top, offset - LIST_TOP), bottomInSight, clearOfSnackbar, 0);
     if (Math.abs(wanted - top) >= 1) list.current?.scrollToOffset({ offset: wanted, animated: false });
   }, [editor, layout]);
 
@@ -46,6 +49,12 @@ export function useRowsInView(): RowsInView {
       }),
     [editor, reveal],
   );
+
+  const covered = useSnackbarCover();
+  useEffect(() => {
+    viewport.current.covered = covered;
+    if (covered) reveal();
+  }, [covered, reveal]);
 
   const onScrollOffsetChange = useCallback((top: number) => void (viewport.current.top = top), []);
 

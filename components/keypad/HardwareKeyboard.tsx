@@ -1,5 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Platform, TextInput } from 'react-native';
+import { changedStretch } from '@/core/lists';
+import { useClipboardPaste } from '@/hooks/useClipboardPaste';
 import { useEditor, useEditorState } from '@/hooks/useEditor';
 import { useHardwareKey } from '@/hooks/useHardwareKey';
 
@@ -39,10 +41,10 @@ function DocumentKeys(): null {
 /** React Native gives a phone's hardware keys only to a text field, so an unseen one holds the focus. */
 function FieldKeys(): ReactNode {
   const strike = useHardwareKey();
-  const { paste } = useEditor();
+  const paste = useClipboardPaste();
   const field = useRef<TextInput>(null);
-  // The field is never emptied, which would race with fast typing: what is new is what stands past the old length.
-  const length = useRef(0);
+  // The field is never emptied, which would race with fast typing: a key is what its text has gained.
+  const held = useRef('');
   const input = useEditorState((state) => state.input);
 
   useEffect(() => {
@@ -50,10 +52,10 @@ function FieldKeys(): ReactNode {
   }, [input]);
 
   function take(text: string): void {
-    const added = text.slice(length.current);
-    length.current = text.length;
-    if (added.length > 1) paste(added);
-    else if (added) strike(added);
+    const { added } = changedStretch([...held.current], [...text]);
+    held.current = text;
+    if (added.length > 1) paste();
+    else if (added.length) strike(added[0]);
   }
 
   return (

@@ -8,10 +8,17 @@ import { useStore } from 'zustand';
 import { useStores } from '@/hooks/useStores';
 import { Text } from '../ui/Text';
 
+/** A snackbar of two lines, and the gap below it. */
+export const SNACKBAR_ROOM = 76;
 const UNDO_MS = 5000;
 const readingTime = (text: string): number => 2500 + 60 * text.length;
 
 const SetClearance = createContext<(height: number) => void>(() => {});
+
+const Cover = createContext(0);
+
+/** How many points above the clearance a snackbar is covering now. */
+export const useSnackbarCover = (): number => use(Cover);
 
 /** Keeps snackbars clear of the bottom `height` points while this screen is in front. */
 export function useSnackbarClearance(height: number): void {
@@ -62,6 +69,7 @@ export function SnackbarHost({ children }: { children: ReactNode }): ReactNode {
   const { notices, locale } = useStores();
   const notice = useStore(notices, (state) => state.latest);
   const [clearance, setClearance] = useState(0);
+  const [cover, setCover] = useState(0);
 
   useEffect(() => {
     if (!notice) return;
@@ -88,8 +96,15 @@ export function SnackbarHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <SetClearance value={setClearance}>
-      {children}
-      <Toast config={config} type="notice" position="bottom" bottomOffset={0} />
+      <Cover value={cover}>{children}</Cover>
+      <Toast
+        onShow={() => setCover(SNACKBAR_ROOM)}
+        onHide={() => setCover(0)}
+        config={config}
+        type="notice"
+        position="bottom"
+        bottomOffset={0}
+      />
     </SetClearance>
   );
 }

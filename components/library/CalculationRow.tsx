@@ -7,6 +7,7 @@ import type { Calculation } from '@/core/model';
 import { startOf } from '@/core/repeat';
 import { progressOf, tallyOf } from '@/core/tally';
 import { useFormat } from '@/hooks/useLocale';
+import { FigureText } from '../shared/FigureText';
 import { CardButton } from '../ui/Card';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
@@ -59,9 +60,7 @@ export const CalculationRow = memo(function CalculationRow({
           </Text>
         </View>
         <View className="max-w-full items-end gap-0.5">
-          <Text variant="strong" align="end" tabular>
-            {format.total(tally, calculation)}
-          </Text>
+          <FigureText>{format.total(tally, calculation)}</FigureText>
           <Pill
             text={format.progress(progress, calculation.progressMode)}
             {...(progress.of > 0 && progress.done === progress.of && { look: 'solid', icon: 'check' })}

@@ -7,7 +7,7 @@ import { useEditor, useEditorState } from '@/hooks/useEditor';
 import { useLastPresent } from '@/hooks/useLastPresent';
 import { useLineText } from '@/hooks/useLineText';
 import { BottomInset } from '../layout/BottomInset';
-import { BigFigure } from '../shared/BigFigure';
+import { FigureText } from '../shared/FigureText';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -57,7 +57,9 @@ function LineDetails({ line, section, onClose }: LineSheetProps & { line: Line }
             {t('line.result')}
           </Text>
           <View className="flex-row flex-wrap items-baseline gap-x-1.5">
-            <BigFigure testID="sheet-result">{text.result || '—'}</BigFigure>
+            <FigureText testID="sheet-result" large align="start">
+              {text.result || '—'}
+            </FigureText>
             {line.splitEnabled && text.result !== '' && (
               <Text variant="caption" tone="muted">
                 {t('line.each')}

@@ -7,6 +7,7 @@ import { outcomeOf } from '@/core/outcome';
 import { sharesOf } from '@/core/split';
 import { useEditor, useMeasure } from '@/hooks/useEditor';
 import { useFormat } from '@/hooks/useLocale';
+import { FigureText } from '../shared/FigureText';
 import { FIELD_LOOK, Input } from '../ui/Input';
 import { Text } from '../ui/Text';
 import { CountField } from './CountField';
@@ -38,9 +39,9 @@ const Person = memo(function Person({
         className={`${FIELD_LOOK} grow basis-32`}
       />
       {share !== undefined && (
-        <Text testID="split-share" variant="strong" align="end" tabular className="min-w-20">
+        <FigureText testID="split-share" className="min-w-20">
           {share}
-        </Text>
+        </FigureText>
       )}
     </View>
   );

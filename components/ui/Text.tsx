@@ -1,23 +1,31 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 const VARIANTS = {
-  total: 'font-bold text-[1.625rem] leading-8',
-  title: 'font-bold text-2xl',
-  heading: 'font-bold text-xl',
-  section: 'font-bold text-lg',
-  entry: 'font-normal text-[1.375rem] leading-7',
-  strong: 'font-semibold text-base leading-[1.375rem]',
-  body: 'font-normal text-base',
-  label: 'font-semibold text-sm',
-  caption: 'font-normal text-sm',
-  badge: 'font-semibold text-xs',
-  small: 'font-medium text-xs',
+  total: ['bold', 'text-[1.625rem] leading-8'],
+  title: ['bold', 'text-2xl'],
+  heading: ['bold', 'text-xl'],
+  section: ['bold', 'text-lg'],
+  entry: ['normal', 'text-[1.375rem] leading-7'],
+  strong: ['semibold', 'text-base leading-[1.375rem]'],
+  body: ['normal', 'text-base'],
+  label: ['semibold', 'text-sm'],
+  caption: ['normal', 'text-sm'],
+  badge: ['semibold', 'text-xs'],
+  small: ['medium', 'text-xs'],
   // These stand on keys and tiles of a fixed size.
-  key: 'font-medium text-[24px] leading-[32px]',
-  sign: 'font-medium text-[20px] leading-[28px]',
-  tile: 'font-medium text-[12px] leading-[16px]',
+  key: ['medium', 'text-[24px] leading-[32px]'],
+  sign: ['medium', 'text-[20px] leading-[28px]'],
+  tile: ['medium', 'text-[12px] leading-[16px]'],
 } as const;
+
+const WEIGHTS = {
+  inter: { normal: 'font-normal', medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold' },
+  system: { normal: 'font-400', medium: 'font-500', semibold: 'font-600', bold: 'font-700' },
+} as const;
+
+/** A script that Inter lacks is set in the system's typeface, because as Inter's fallback it would lose its weights. */
+export const TypefaceContext = createContext<keyof typeof WEIGHTS>('inter');
 
 const TONES = {
   text: 'text-text',
@@ -59,10 +67,12 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
+  const [weight, size] = VARIANTS[variant];
+  const font = WEIGHTS[use(TypefaceContext)][weight];
   return (
     <NativeText
       {...props}
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${ALIGNMENTS[align]} max-w-full ${className}`}
+      className={`${font} ${size} ${TONES[tone]} ${ALIGNMENTS[align]} max-w-full ${className}`}
       style={tabular ? [TABULAR, style] : style}
     />
   );

@@ -1,4 +1,4 @@
-import { finishedPart } from '@/core/expression/unfinished';
+import { closeBrackets, finishedPart } from '@/core/expression/unfinished';
 import type { Formatter } from '@/core/format/formatter';
 import { settledText, type TypedEntry } from '@/core/keypad/hardware';
 import type { Entry } from '@/core/keypad/press';
@@ -62,6 +62,12 @@ function follow(draft: Draft, lines: readonly Line[]): Draft | null {
   return isBlank(draft.line) ? draft : null;
 }
 
+/** A bracket left open in a field or a paste stays an error, until a key writes the missing one in. */
+function countedLine({ line, entry }: Draft, { pattern }: Formatter): Line {
+  if (line.expression !== closeBrackets(entry.text)) return line;
+  return changed(line, { expression: finishedPart(settledText(entry, pattern)) });
+}
+
 export function viewOf(
   calculation: Calculation,
   wanted: Draft | null,
@@ -69,8 +75,7 @@ export function viewOf(
   earlier?: EditorView,
 ): EditorView {
   const draft = wanted && follow(wanted, calculation.lines);
-  const counted =
-    draft && changed(draft.line, { expression: finishedPart(settledText(draft.entry, format.pattern)) });
+  const counted = draft && countedLine(draft, format);
   const isUnfinished = draft && counted && counted !== draft.line;
   return {
     calculation,
