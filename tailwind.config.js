@@ -8,6 +8,8 @@ const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 10, 11, 12, 14, 16
 module.exports = {
   content: { relative: true, files: ['./app/**/*.{ts,tsx}', './components/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
+  // The app chooses its theme. Under the default, `media`, NativeWind throws when the dev server adds its styles.
+  darkMode: 'class',
   theme: {
     // The values are in constants/themes.ts, and reach these variables through Themed.
     colors: {

@@ -105,6 +105,15 @@ test('numbering is dropped, and a day of the month is not', () =>
     ['15. Mai', '20'],
   ]));
 
+test('a list’s own total is not counted again, and a code fence is dropped', () => {
+  expect(read('Tea\t2\nRice\t3.50\nTotal\t5.50\n').at(-1)).toEqual(['Total 5.50', '']);
+  expect(read('Tea 2\nRice 3.50\nTotal 60').at(-1)).toEqual(['Total', '60']);
+  expect(read('```text\nTea 2\nRice 2\n```')).toEqual([
+    ['Tea', '2'],
+    ['Rice', '2'],
+  ]);
+});
+
 test('a ticked box ticks its line', () =>
   expect(readList('- [x] Tea 2\n- [ ] Rice\n☑ 4', english.pattern)).toEqual([
     { name: 'Tea', expression: '2', checked: true },

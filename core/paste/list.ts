@@ -2,7 +2,8 @@ import { MAX_CALCULATION_BYTES, MAX_EXPRESSION, MAX_LINES, MAX_NAME } from '@/co
 import { closeBrackets } from '../expression/unfinished';
 import { INVISIBLE } from './currency';
 import type { ReadingContext } from './expression';
-import { readCells, readRow, type Row } from './row';
+import { named, readCells, readRow, type Row } from './row';
+import { isTotalRow } from './totalRow';
 
 export type PastedLine = Row & Readonly<{ checked: boolean }>;
 export type PasteRefusal =
@@ -50,9 +51,10 @@ export function readList(text: string, context: ReadingContext): PastedLine[] | 
   if (rows.filter(Boolean).length > MAX_LINES) return { refusal: 'tooManyLines' };
 
   const lines: PastedLine[] = [];
+  const lastRow = rows.findLastIndex(Boolean);
   let lastNumber = 0;
   for (const [index, padded] of rows.entries()) {
-    if (!padded) continue;
+    if (!padded || /^```[a-z]*$/.test(padded)) continue;
     let row = padded.replace(/[^\S\t]{3,}/g, '  ').replace(/\t+/g, '\t');
     // Only numbers that count up are a list's: `3. Mai` is a date.
     const number = Number(NUMBERING.exec(row)?.[1]);
@@ -60,7 +62,8 @@ export function readList(text: string, context: ReadingContext): PastedLine[] | 
       row = row.replace(NUMBERING, '');
       lastNumber = number;
     }
-    const line = row.length <= LONGEST_ROW && readLine(row, context);
+    let line = row.length <= LONGEST_ROW && readLine(row, context);
+    if (line && index === lastRow && isTotalRow(line, lines)) line = { ...line, ...named(row) };
     if (!line || !fits(line))
       return { refusal: 'rowTooLong', row: index + 1, start: [...row.slice(0, 48)].slice(0, 24).join('') };
     if (line.name || line.expression) lines.push(line);
