@@ -48,7 +48,7 @@ for (const language of LANGUAGES) {
       'symbol-alt-narrow': narrow,
       'symbol-alt-variant': variant,
     } = wording[code] ?? {};
-    const signs = [symbol, narrow, variant].filter((sign): sign is string => !!sign && !sign.includes(code));
+    const signs = [symbol, narrow, variant].filter((sign): sign is string => !!sign && sign !== code);
     signs.forEach((sign) => symbols.add(sign));
     return [code, [displayName ?? english[code]?.displayName ?? ISO_NAMES[code], signs[0] ?? code]];
   });

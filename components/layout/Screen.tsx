@@ -28,7 +28,11 @@ export function Screen({ sheet = null, testID, children }: ScreenProps): ReactNo
 
   return (
     <View testID={testID} className="flex-1 web:overflow-clip bg-page">
-      <View aria-hidden={isOpen} className="flex-1" style={{ paddingHorizontal: Math.max(left, right) }}>
+      <View
+        aria-hidden={isOpen}
+        className="absolute inset-0 web:[contain:strict]"
+        style={{ paddingHorizontal: Math.max(left, right) }}
+      >
         {children}
       </View>
       <SheetOpenContext key={turn.openings} value={isOpen}>

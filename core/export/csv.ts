@@ -1,4 +1,5 @@
 import type { Formatter } from '../format/formatter';
+import { isMonthName } from '../format/months';
 import { COLUMNS, fitsSpreadsheet, spreadsheetDecimal, type Cell, type Table } from './table';
 
 const EXPRESSION_COLUMN = COLUMNS.indexOf('expression');
@@ -6,23 +7,14 @@ const FORMULA = /^[\t\r]|^\s*[=+\-@＝＋－＠]/;
 /** Text that a spreadsheet turns into a number, date, time or truth value: `(5)`, `007`, `1/2`, `1e5`, `TRUE`. */
 const VALUE = /^(?=.*\d)[-+\d\s.,:/()%\p{Sc}]+(?:e[-+]?\d+|[ap]m)?$|^(?:true|false)$/iu;
 
-/** Tells text such as `May 5` or `März 2027`, which a spreadsheet turns into a date. */
-function dateTest(locale: string): (text: string) => boolean {
-  const months = ['en', locale].flatMap((tag) => {
-    const format = new Intl.DateTimeFormat(tag, { month: 'long' });
-    return Array.from({ length: 12 }, (_, month) => format.format(new Date(2000, month, 15)).toLowerCase());
-  });
-  return (text) => {
-    const word = /^(?=.*\d)[-\d\s.,/]*(\p{L}{3,})[-\d\s.,/]*$/u.exec(text)?.[1].toLowerCase();
-    return word !== undefined && months.some((month) => month.startsWith(word));
-  };
-}
+/** One word among figures, which is a date to a spreadsheet if the word is a month: `May 5`, `März 2027`. */
+const WORD_AMONG_FIGURES = /^(?=.*\d)[-\d\s.,/]*(\p{L}+)[-\d\s.,/]*$/u;
 
 /** RFC 4180 with a byte-order mark, and with `;` between fields where the decimal mark is a comma. */
 export function toCsv(table: Table, { pattern, locale }: Formatter): string {
   const decimal = spreadsheetDecimal(pattern);
   const plainNumber = new RegExp(`^\\d+([${decimal}]\\d+)?$`);
-  const isDate = dateTest(locale);
+  const isDate = (text: string): boolean => isMonthName(WORD_AMONG_FIGURES.exec(text)?.[1] ?? '', locale);
 
   function field(cell: Cell, column: number): string {
     if (typeof cell !== 'string') return cell.precise.replace('.', decimal);

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import names from '@/assets/currencies/en.json';
 import { CURRENCY_CODES } from '@/constants/currencies';
 import { LANGUAGES } from '@/constants/languages';
 import { english, german, money } from '@/test/support/lines';
@@ -47,7 +48,8 @@ test('fuzz: a figure that the app shows pastes back as itself', () =>
     fc.property(
       shownAmount,
       ({ format, currency, figure, text }) =>
-        readExpression(text, format.patternOf(money(currency))) === figure,
+        readExpression(text, { ...format.patternOf(money(currency)), ownSign: names[currency]?.[1] }) ===
+        figure,
     ),
   ));
 

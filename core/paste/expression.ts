@@ -2,7 +2,7 @@ import { INVISIBLE, signPatterns } from './currency';
 import { readNumber, toAscii, type Marks } from './number';
 
 /** What the reader knows of the place that text is pasted or typed into. */
-export type ReadingContext = Marks & Readonly<{ ownSign?: string }>;
+export type ReadingContext = Marks & Readonly<{ locale?: string; ownSign?: string }>;
 
 const NUMBER = /[.,٫]?\d(?:[\d.,٫']| (?=\d))*/g;
 const TIMES = /(?<=[\d)%]) *x *(?=[-(.,\d])/gi;

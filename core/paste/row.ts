@@ -1,4 +1,5 @@
 import { isWellFormed } from '../expression/evaluate';
+import { isMonthName } from '../format/months';
 import { WORDLIKE_CODES } from './currency';
 import { LONE_NUMBER_IN_BRACKETS, readExpression, type ReadingContext } from './expression';
 import { toAscii } from './number';
@@ -19,6 +20,7 @@ const DATE_FORMS = [
   '\\d\\d?:[0-5]\\d',
 ];
 const DATE = new RegExp(`(?<![\\d.,])(?:${DATE_FORMS.join('|')})(?![.,]?\\d)`);
+const WORD_BEFORE_DAY_OR_YEAR = new RegExp(`([^ .]+)\\.? (?:${DAY}|(?:${DAY},? )?${YEAR})$`);
 
 /** After a space or a separator, before a currency sign, or after a word in a script without spaces. */
 const AMOUNT_START =
@@ -98,8 +100,10 @@ export function readRow(row: string, context: ReadingContext): Row {
   const hasTwoReadings =
     others.some((other) => other.expression !== reading.expression) ||
     LONE_NUMBER_IN_BRACKETS.test(reading.expression) ||
-    // A bullet or a minus; a kind of milk or two hundredths.
-    /^[-–—] /.test(text) ||
+    isMonthName(WORD_BEFORE_DAY_OR_YEAR.exec(plain)?.[1] ?? '', context.locale) ||
+    // A bullet or a minus.
+    /(?:^|[:=] *)[-–—] /.test(text) ||
+    // A kind of milk, or two hundredths.
     (reading.name !== '' && /^[\d.]+%$/.test(reading.expression));
   return hasTwoReadings ? named(text) : reading;
 }

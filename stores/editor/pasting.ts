@@ -21,7 +21,11 @@ export function pasteActions(desk: Desk, typing: TypingActions): PasteActions {
   function readingContext(): ReadingContext {
     const { format, currencyNames } = locale.getState();
     const { currencyCode, unit } = getState().calculation;
-    return { ...format.pattern, ownSign: unit ?? currencyNames[currencyCode ?? '']?.[1] };
+    return {
+      ...format.pattern,
+      locale: format.locale,
+      ownSign: unit ?? currencyNames[currencyCode ?? '']?.[1],
+    };
   }
 
   function addLines(pasted: readonly PastedLine[]): void {

@@ -136,3 +136,27 @@ test('a damaged calculation is reported, and the others open', async ({ user, pa
   await expect(user.see('toast')).toContainText('damaged');
   await expect(user.see('calculation-row')).toHaveCount(2);
 });
+
+test('a row held at the bottom of the list scrolls it', async ({ user, page }) => {
+  await page.goto('/?sample=1x14');
+  await user.tap('calculation-row');
+  const { x, y } = await user.centreOf(user.line(0, 'handle'));
+  const dragged = await user.line(0, 'expression').textContent();
+  await user.touch('touchStart', { x, y });
+  for (let step = 1; step <= 20; step++) await user.touch('touchMove', { x, y: y + step * 34 });
+  await expect(user.see('add-line')).toBeInViewport();
+  await user.touch('touchEnd');
+  await expect(user.line(13, 'expression')).toHaveText(dragged);
+});
+
+test.describe('in a desktop window', () => {
+  test.use({ viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: false });
+  test('the keypad stands beside the list, and a mouse works it', async ({ user }) => {
+    for (const id of ['new-calculation', 'key-4', 'key-2']) await user.see(id).click();
+    const [row, keypad] = [await user.see('line').boundingBox(), await user.see('keypad').boundingBox()];
+    expect(keypad.x).toBeGreaterThan(row.x + row.width);
+    await user.see('line').click({ delay: 900 });
+    await user.see('split-toggle').click();
+    await expect(user.see('sheet-result')).toHaveText('21');
+  });
+});

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
@@ -5,9 +6,15 @@ import { File } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import { shareAsync } from 'expo-sharing';
 import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native';
+import { createFakeStore } from '@/dev/fakeStore';
 import { keys, launch, see, tap, wait } from './app';
 
 const isAndroid = Platform.OS === 'android';
+
+async function becomes(state) {
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  await wait(0);
+}
 
 async function pickDate(date) {
   await tap('repeat-start');
@@ -33,10 +40,7 @@ test('a list is written, split, repeated and ticked, and is there after the app 
   await tap(screen.getAllByTestId('line-check')[0]);
   keys('\n12345678901234567890.01');
 
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
-  );
-  await wait(0);
+  await becomes('background');
   screen.unmount();
   jest.clearAllTimers();
   await launch();
@@ -123,4 +127,14 @@ test('a crash in a screen shows a way back, with the data safe', async () => {
   await tap('back');
   expect(see('calculation-row')).toHaveTextContent(/120/);
   quiet.mockRestore();
+});
+
+test('a subscription found on return to the foreground shows on an open Paywall', async () => {
+  const billing = createFakeStore(AsyncStorage, { fault: () => null, now: () => Date.now() });
+  await launch({ billing });
+  await tap('open-settings', 'manage-subscription');
+  expect(see('buy')).toBeOnTheScreen();
+  await billing.purchase('yearly');
+  await becomes('active');
+  expect(see('subscribed')).toHaveTextContent(/You have Sumtick Pro.*Yearly · Paid until/);
 });
