@@ -41,6 +41,7 @@ test.each([
   ['1e5', 'unreadable'],
   ['0x10', 'unreadable'],
   ['.', 'unreadable'],
+  ['(1).', 'unreadable'],
   ['5%3', 'unreadable'],
 ])('%s is %s', (text, expected) => expect(valueOf(text)).toBe(expected));
 

@@ -82,7 +82,7 @@ function product(reader: Reader): Amount {
   let value = factor(reader);
   for (let sign = reader.next; sign !== '' && sign !== '+'; sign = reader.next) {
     if (sign === '*' || sign === '/') moveTo(reader, reader.at + 1);
-    else if (!isBesideBracket(reader)) break;
+    else if (reader.fault || !isBesideBracket(reader)) break;
 
     const operand = factor(reader);
     if (sign !== '/') value = multiply(value, operand);

@@ -1,8 +1,15 @@
+import type { Formatter } from '../format/formatter';
+import type { Measure } from '../model';
 import { INVISIBLE, signPatterns } from './currency';
 import { readNumber, toAscii, type Marks } from './number';
 
 /** What the reader knows of the place that text is pasted or typed into. */
 export type ReadingContext = Marks & Readonly<{ locale?: string; ownSign?: string }>;
+
+export function readingContext(format: Formatter, measure: Measure): ReadingContext {
+  const { decimal, group } = format.pattern;
+  return { decimal, group, locale: format.locale, ownSign: format.patternOf(measure).positive.join('') };
+}
 
 const NUMBER = /[.,٫]?\d(?:[\d.,٫']| (?=\d))*/g;
 const TIMES = /(?<=[\d)%]) *x *(?=[-(.,\d])/gi;

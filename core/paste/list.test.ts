@@ -156,7 +156,7 @@ test('fuzz: any text is read without losing, adding or reordering a digit', () =
       fc.string({ unit: piece, maxLength: 24, size: 'max' }),
       fc.constantFrom(english, german),
       (text, { pattern }) => {
-        const unnumbered = text.replace(/^[\s\u200F"]*\d[\d\u200F]*[.)]/gm, 'No $&');
+        const unnumbered = text.replace(/^[\s\u200F"]*(?=\d[\d\u200F]*[.)])/gm, '$&No ');
         const lines = readList(unnumbered, pattern);
         const kept = Array.isArray(lines) ? lines.map((line) => line.name + line.expression).join('') : '';
         // A spreadsheet's amount may stand before its name.

@@ -1,7 +1,7 @@
 import { entryOf, insertAmount } from '@/core/keypad/press';
 import { spliced } from '@/core/lists';
 import { changed, isBlank, newLine } from '@/core/model';
-import { readExpression, type ReadingContext } from '@/core/paste/expression';
+import { readExpression, readingContext, type ReadingContext } from '@/core/paste/expression';
 import { readList, type PastedLine } from '@/core/paste/list';
 import type { Message } from '../notices';
 import type { Desk } from './desk';
@@ -18,15 +18,7 @@ export function pasteActions(desk: Desk, typing: TypingActions): PasteActions {
   const { locale, notices, newId } = desk.stores;
   const { getState } = desk.store;
 
-  function readingContext(): ReadingContext {
-    const { format, currencyNames } = locale.getState();
-    const { currencyCode, unit } = getState().calculation;
-    return {
-      ...format.pattern,
-      locale: format.locale,
-      ownSign: unit ?? currencyNames[currencyCode ?? '']?.[1],
-    };
-  }
+  const context = (): ReadingContext => readingContext(locale.getState().format, getState().calculation);
 
   function addLines(pasted: readonly PastedLine[]): void {
     const { draft, calculation } = getState();
@@ -44,7 +36,7 @@ export function pasteActions(desk: Desk, typing: TypingActions): PasteActions {
 
   return {
     paste(text) {
-      const read = readList(text, readingContext());
+      const read = readList(text, context());
       if ('refusal' in read) return notices.tell({ key: read.refusal, values: read });
       const { draft } = getState();
       const isLoneAmount = read.length === 1 && !read[0].name && !read[0].checked;
@@ -54,7 +46,7 @@ export function pasteActions(desk: Desk, typing: TypingActions): PasteActions {
     },
     writeExpression(text) {
       const draft = desk.resume();
-      const entry = entryOf(readExpression(text, readingContext()), '');
+      const entry = entryOf(readExpression(text, context()), '');
       // The text is saved as it stands: a field shows no faint bracket, so an unclosed one is an error there.
       return (
         entry !== 'tooLong' &&
