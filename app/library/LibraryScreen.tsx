@@ -1,8 +1,7 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { BottomInset } from '@/components/layout/BottomInset';
-import { COLUMN } from '@/components/layout/column';
 import { Screen } from '@/components/layout/Screen';
 import { CalculationRow, type CalculationAction } from '@/components/library/CalculationRow';
 import { LibraryBar } from '@/components/library/LibraryBar';
@@ -93,10 +92,8 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode
         data={matches}
         // By place, so that a sort or a search refills the rows. Mounting swipeable rows anew is slow.
         keyExtractor={(_, index) => String(index)}
-        renderItem={({ item }) => (
-          <View className={`${COLUMN} px-4 pb-2`}>
-            <CalculationRow calculation={item} today={today} onAction={act} />
-          </View>
+        renderItem={({ item, index }) => (
+          <CalculationRow index={index} calculation={item} today={today} onAction={act} />
         )}
         ListEmptyComponent={nothing}
         ListFooterComponent={BottomInset}

@@ -9,6 +9,8 @@ import { Text } from '../ui/Text';
 import { Caret } from './Caret';
 
 const ROW_HEIGHT = 28;
+/** Fewer characters than this fit on one row, even in the largest text. */
+const FEWEST_TO_SCROLL = 6;
 
 /** Each character's view by its place in the text, kept so that a tap can be matched to one. */
 export type CellViews = Map<number, View>;
@@ -46,7 +48,7 @@ export function ActiveExpression({ views }: { views: CellViews }): ReactNode {
   const caretView = useRef<View>(null);
 
   useEffect(() => {
-    if (!content.current) return;
+    if (!content.current || text.length < FEWEST_TO_SCROLL) return;
     caretView.current?.measureLayout(content.current, (_x, y) =>
       scroller.current?.scrollTo({ y: Math.max(0, y - 2 - ROW_HEIGHT), animated: false }),
     );

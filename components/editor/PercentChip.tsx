@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { percentOffer } from '@/core/keypad/percent';
@@ -6,12 +6,14 @@ import { useEditor, useEditorState, useMeasure } from '@/hooks/useEditor';
 import { useFormat } from '@/hooks/useLocale';
 import { PillButton } from '../ui/PillButton';
 
-export function PercentChip(): ReactNode {
+export const PercentChip = memo(function PercentChip(): ReactNode {
   const { t } = useTranslation();
   const editor = useEditor();
   const format = useFormat();
   const measure = useMeasure();
-  const offer = percentOffer(useEditorState((state) => state.draft?.entry.text ?? ''));
+  const offer = percentOffer(
+    useEditorState(({ draft }) => (draft?.entry.text.endsWith('%') ? draft.entry.text : '')),
+  );
   if (!offer) return null;
   const { adds, percent, value, text } = offer;
   return (
@@ -27,4 +29,4 @@ export function PercentChip(): ReactNode {
       />
     </View>
   );
-}
+});

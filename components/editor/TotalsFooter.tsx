@@ -2,18 +2,16 @@ import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { placesOf } from '@/core/rounding';
-import { errorCount, progressOf, tickedTotal } from '@/core/tally';
-import { useEditor, useEditorState, useMeasure } from '@/hooks/useEditor';
+import { progressOf } from '@/core/tally';
+import { useEditor, useEditorState } from '@/hooks/useEditor';
 import { useKeypadLayout } from '@/hooks/useKeypadLayout';
 import { useFormat } from '@/hooks/useLocale';
 import { BottomInset } from '../layout/BottomInset';
 import { COLUMN } from '../layout/column';
 import { useSnackbarClearance } from '../layout/Snackbar';
-import { FigureText } from '../shared/FigureText';
 import { IconButton } from '../ui/IconButton';
 import { PillButton } from '../ui/PillButton';
-import { Text } from '../ui/Text';
+import { Totals } from './Totals';
 
 const SWIPE_DISTANCE = 16;
 
@@ -39,39 +37,6 @@ function ProgressPill(): ReactNode {
       label={`${t('editor.progress')} ${text}`}
       onPress={() => update({ progressMode: mode === 'count' ? 'percent' : 'count' })}
     />
-  );
-}
-
-function Totals(): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const measure = useMeasure();
-  const tally = useEditorState((state) => state.tally);
-  const errors = errorCount(tally);
-  return (
-    <View className="flex-1">
-      {errors > 0 && (
-        <Text testID="not-counted" variant="badge" tone="danger" align="end">
-          {t('editor.notCounted', { count: errors })}
-        </Text>
-      )}
-      <View className="flex-row flex-wrap justify-end gap-x-1">
-        <Text variant="caption" tone="muted">
-          {t('editor.ticked')}
-        </Text>
-        <Text testID="ticked-total" variant="caption" tone="muted" align="end" tabular>
-          {format.figure(tickedTotal(tally, placesOf(measure)), measure)}
-        </Text>
-      </View>
-      <View className="flex-row flex-wrap items-baseline justify-end gap-x-1.5">
-        <Text variant="caption" tone="muted">
-          {t('editor.total')}
-        </Text>
-        <FigureText testID="total" large>
-          {format.total(tally, measure)}
-        </FigureText>
-      </View>
-    </View>
   );
 }
 

@@ -1,12 +1,13 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Calculation } from '@/core/model';
 import { startOf } from '@/core/repeat';
 import { progressOf, tallyOf } from '@/core/tally';
 import { useFormat } from '@/hooks/useLocale';
+import { COLUMN } from '../layout/column';
 import { FigureText } from '../shared/FigureText';
 import { CardButton } from '../ui/Card';
 import { Pill } from '../ui/Pill';
@@ -31,7 +32,7 @@ function useEditedOn(moment: number, today: Date): string {
   return isSameYear(today, moment) ? format.dayAndMonth(moment) : format.date(moment);
 }
 
-export const CalculationRow = memo(function CalculationRow({
+const CalculationCard = memo(function CalculationCard({
   calculation,
   today,
   onAction,
@@ -70,3 +71,19 @@ export const CalculationRow = memo(function CalculationRow({
     </SwipeActions>
   );
 });
+
+const FIRST_SCREENFUL = 10;
+
+/** A sort or a search shows the top of the list, so the rows further down are refilled a moment later. */
+export function CalculationRow({
+  index,
+  calculation,
+  ...card
+}: CalculationRowProps & { index: number }): ReactNode {
+  const deferred = useDeferredValue(calculation);
+  return (
+    <View className={`${COLUMN} px-4 pb-2`}>
+      <CalculationCard {...card} calculation={index < FIRST_SCREENFUL ? calculation : deferred} />
+    </View>
+  );
+}
