@@ -9,7 +9,7 @@ void withPreview(async (open) => {
   const page = await open('?sample=6x6', { deviceScaleFactor: 2 });
   async function shoot(name: string): Promise<void> {
     await page.waitForTimeout(CALM_MS);
-    await page.evaluate(() => (document.activeElement as HTMLElement).blur());
+    await page.evaluate(() => document.querySelectorAll('div').forEach((view) => (view.scrollTop = 0)));
     await page.screenshot({ path: `docs/screens/${name}.png`, style: '[data-testid=caret] { opacity: 1 }' });
   }
 
@@ -21,7 +21,7 @@ void withPreview(async (open) => {
   await shoot('editor');
 
   await page.keyboard.type('\n20');
-  await tap(page, 'key-repeat', 'option-day', 'split-toggle');
+  await tap(page, 'key-repeat', 'split-toggle');
   const fields = {
     'sheet-name': 'Breakfast',
     'repeat-count': '5',
@@ -29,6 +29,7 @@ void withPreview(async (open) => {
     'split-people': '3',
   };
   for (const [id, text] of Object.entries(fields)) await page.getByTestId(id).fill(text);
+  await tap(page, 'option-day');
   await shoot('line');
 
   await tap(page, 'sheet-done', 'back', 'open-settings', 'option-dark1', 'back');
