@@ -18,6 +18,9 @@ export type RowAction = (typeof ROW_ACTIONS)[number]['name'];
 const WIDTH = 192;
 const UNCLIPPED = { overflow: 'visible' } as const;
 
+/** Swiping a row puts the buttons of any other away. */
+const openRows = new Set<SwipeableMethods>();
+
 function ActionTray({
   slide,
   onChoose,
@@ -77,7 +80,13 @@ export function SwipeActions({ subject, onAction, children }: SwipeActionsProps)
 
   useEffect(() => {
     const row = swipeable.current;
-    if (slide) return () => row?.close();
+    if (!slide || !row) return;
+    openRows.forEach((other) => other.close());
+    openRows.add(row);
+    return () => {
+      openRows.delete(row);
+      row.close();
+    };
   }, [subject, slide]);
 
   function choose(action: RowAction): void {
