@@ -37,6 +37,8 @@ export async function userOf(page) {
         await touch('touchMove', { x: x + (dx * step) / 12, y: y + (dy * step) / 12 });
         await page.waitForTimeout(16);
       }
+      // The finger comes to rest first. After a fling, Chromium takes the next tap as a stop and sends no click.
+      await page.waitForTimeout(150);
       await touch('touchEnd');
     },
     async paste(text) {
