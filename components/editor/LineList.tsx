@@ -10,7 +10,7 @@ import { LIST_TOP } from './rowLayout';
 import { useEdgeScroll } from './useEdgeScroll';
 import { useRowsInView } from './useRowsInView';
 
-// A FlatList prop that its typings lack. Without it, every cell is redrawn when a line is added.
+// A FlatList prop that its typings lack. It keeps the list's item renderer from changing at each render.
 const KEEP_CELLS: object = { strictMode: true };
 const FILL = { flex: 1 };
 const CONTENT = { paddingTop: LIST_TOP };

@@ -21,7 +21,8 @@ function useRowsAddUp(): boolean {
       setAddUp(rowsAddUp(tally, placesOf(calculation)));
     }
     let pause = setTimeout(check, PAUSE_MS);
-    const unsubscribe = editor.subscribe(() => {
+    const unsubscribe = editor.subscribe(({ tally, calculation }, before) => {
+      if (tally === before.tally && calculation === before.calculation) return;
       clearTimeout(pause);
       pause = setTimeout(check, PAUSE_MS);
     });

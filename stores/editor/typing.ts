@@ -72,7 +72,7 @@ export function typingActions(desk: Desk): TypingActions {
     step,
     enter,
     press: pressKey,
-    setEntry: (entry) => setEntry(entry),
+    setEntry,
     repeatBackspace: () => setEntry(press(desk.resume().entry, 'backspace')),
     type: (name) =>
       setEntry(typeKey(desk.resume().entry, name, desk.stores.locale.getState().format.pattern)),
